@@ -1,0 +1,24 @@
+import { Authenticator } from '../src/auth/authenticator.js';
+import { exitWithError } from '../src/config/startup-error.js';
+import { migrateDatabase } from '../src/database/migrate-database.js';
+import { Mailer } from '../src/mail/mailer.js';
+import { ConsoleMailer } from './console-mailer.js';
+import { createApp } from './create-app.js';
+import { createDatabaseIfMissing } from './database-administration.js';
+import { createDevelopmentConfig } from './development-config.js';
+import { TestAuthenticator } from './test-authenticator.js';
+
+async function main(): Promise<void> {
+  const config = createDevelopmentConfig(process.env);
+  await createDatabaseIfMissing(config.databaseUrl);
+  await migrateDatabase(config.databaseUrl);
+  const app = await createApp(config, [
+    { provide: Authenticator, useValue: new TestAuthenticator() },
+    { provide: Mailer, useValue: new ConsoleMailer() },
+  ]);
+  app.enableShutdownHooks();
+  await app.listen(config.port);
+  console.log(`Yardlapse development server: http://localhost:${config.port}`);
+}
+
+main().catch(exitWithError);

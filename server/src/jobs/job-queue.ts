@@ -1,0 +1,35 @@
+import { Injectable } from '@nestjs/common';
+import { sql } from 'drizzle-orm';
+import { hash } from 'node:crypto';
+import { Clock } from '../clock/clock.js';
+import type { Executor } from '../database/database.js';
+import type { JobDefinition, UserJobPayload } from './job-definition.js';
+
+@Injectable()
+export class JobQueue {
+  constructor(private readonly clock: Clock) {}
+
+  /**
+   * Adds a job in the caller's transaction. It replaces a waiting job of the same name and
+   * payload, so repeated requests for the same work run once.
+   */
+  async enqueueJob<Payload extends UserJobPayload | void>(
+    executor: Executor,
+    definition: JobDefinition<Payload>,
+    payload: NoInfer<Payload>,
+    runAt: Date = this.clock.now(),
+  ): Promise<void> {
+    const payloadJson = JSON.stringify(payload ?? {});
+    const jobKey = `${payload?.userId ?? 'system'}/${definition.name}/${hash('sha1', payloadJson)}`;
+    await executor.execute(sql`
+      select graphile_worker.add_job(
+        ${definition.name}, ${payloadJson}::json, run_at => ${runAt.toISOString()},
+        max_attempts => ${definition.maxAttempts}, job_key => ${jobKey})`);
+  }
+
+  async removeUserJobs(executor: Executor, userId: string): Promise<void> {
+    await executor.execute(sql`
+      select graphile_worker.remove_job(key) from graphile_worker.jobs
+      where starts_with(key, ${`${userId}/`})`);
+  }
+}

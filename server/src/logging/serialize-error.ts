@@ -1,0 +1,23 @@
+import { DrizzleQueryError } from 'drizzle-orm';
+
+const EMAIL_ADDRESS_PATTERN = /[\w.+'-]{1,64}@[\w-]+(\.[\w-]+)+/g;
+
+export interface SerializedError {
+  stack: string;
+  cause?: SerializedError;
+}
+
+/** Keeps only stacks, because the other properties of library errors hold users' data. */
+export function serializeError(error: unknown): SerializedError {
+  if (!(error instanceof Error)) return { stack: maskEmailAddresses(String(error)) };
+  // The message of a DrizzleQueryError lists the query's parameter values.
+  const stack = error instanceof DrizzleQueryError ? `Failed query: ${error.query}` : error.stack;
+  return {
+    stack: maskEmailAddresses(stack ?? error.message),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+function maskEmailAddresses(text: string): string {
+  return text.replace(EMAIL_ADDRESS_PATTERN, '[email]');
+}
