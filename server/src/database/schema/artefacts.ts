@@ -1,4 +1,13 @@
-import { date, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  date,
+  doublePrecision,
+  index,
+  integer,
+  pgEnum,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { instantColumn } from '../columns.js';
 import { plants } from './plants.js';
 import { users } from './users.js';
@@ -20,9 +29,20 @@ export const artefacts = pgTable(
     kind: artefactKindEnum().notNull(),
     fromDate: date().notNull(),
     toDate: date().notNull(),
+    width: integer().notNull(),
+    height: integer().notNull(),
+    /** Null for a comparison. */
+    durationSeconds: doublePrecision(),
+    sizeBytes: integer().notNull(),
     fileKey: text().notNull(),
     thumbnailKey: text().notNull(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index('artefacts_zone_index').on(table.zoneId, table.createdAt, table.id)],
+  (table) => [
+    index('artefacts_zone_index').on(table.zoneId, table.createdAt, table.id),
+    index('artefacts_user_index').on(table.userId),
+    index('artefacts_plant_index').on(table.plantId),
+  ],
 );
+
+export type Artefact = typeof artefacts.$inferSelect;
