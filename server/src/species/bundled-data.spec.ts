@@ -1,5 +1,7 @@
 import { countBy, difference, pickBy } from 'es-toolkit';
+import { fileURLToPath } from 'node:url';
 import { describe, expect, it } from 'vitest';
+import { readModelFiles } from '../plant-model/model-files.js';
 import { readCareTable } from './care-table.js';
 import { readCatalogue } from './catalogue-file.js';
 
@@ -45,6 +47,14 @@ describe('the bundled care table', () => {
     const catalogueNames = entries.map((entry) => entry.scientificName);
 
     expect(difference(careNames, catalogueNames)).toEqual([]);
+  });
+
+  it('has a row for every class of the bundled model', async () => {
+    const { labels } = await readModelFiles(
+      fileURLToPath(new URL('../../models', import.meta.url)),
+    );
+
+    expect(difference(labels, careNames)).toEqual([]);
   });
 
   it('gives distinct display names to the rows that can be suggested', () => {
