@@ -1,0 +1,39 @@
+import type { OnApplicationShutdown } from '@nestjs/common';
+import { Piscina } from 'piscina';
+import { getWorkerUrl } from '../imaging/worker-url.js';
+import { createModelInput, MODEL_INPUT_SIZE_PX, type RgbImage } from './box-pixels.js';
+import type { InferenceRequest, InferenceResult } from './inference.worker.js';
+import type { ModelFiles } from './model-files.js';
+import type { Classification, PlantClassifier } from './plant-classifier.js';
+
+export class OnnxPlantClassifier implements PlantClassifier, OnApplicationShutdown {
+  /** Starts on first use, and then keeps its model loaded. */
+  private readonly worker = new Piscina<InferenceRequest, InferenceResult>({
+    filename: getWorkerUrl('inference.worker', import.meta.url),
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: Infinity,
+  });
+
+  constructor(private readonly modelFiles: ModelFiles) {}
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.worker.close();
+  }
+
+  async classifyImage(image: RgbImage): Promise<Classification> {
+    const { modelPath, labels } = this.modelFiles;
+    const { confidences, healthyProbability } = await this.worker.run({
+      modelPath,
+      pixels: await createModelInput(image),
+      sizePx: MODEL_INPUT_SIZE_PX,
+    });
+    if (confidences.length !== labels.length) {
+      throw new Error(`${modelPath} has ${confidences.length} classes but ${labels.length} labels`);
+    }
+    const predictions = labels
+      .map((scientificName, index) => ({ scientificName, confidence: confidences[index] }))
+      .sort((left, right) => right.confidence - left.confidence);
+    return { predictions, healthyProbability };
+  }
+}

@@ -1,0 +1,18 @@
+import type { RgbImage } from './box-pixels.js';
+
+export interface Prediction {
+  /** A species, or a genus where the model does not tell its species apart. */
+  scientificName: string;
+  confidence: number;
+}
+
+export interface Classification {
+  /** Every plant class, most confident first. All are low for an unknown plant or a non-plant. */
+  predictions: Prediction[];
+  /** The probability that the leaves show no disease. */
+  healthyProbability: number;
+}
+
+export abstract class PlantClassifier {
+  abstract classifyImage(image: RgbImage): Promise<Classification>;
+}
