@@ -14,3 +14,12 @@ export const recomputeHeatmapsJob: JobDefinition<{ userId: string; zoneId: strin
   timeoutMs: 5 * MINUTE_MS,
   maxAttempts: 10,
 };
+
+/** Finds photos without an alignment: those restored from a backup, or whose job gave up. */
+export const backfillAlignmentsJob: JobDefinition = {
+  name: 'backfill-alignments',
+  pool: 'io',
+  timeoutMs: 5 * MINUTE_MS,
+  maxAttempts: 1,
+  schedule: '41 * * * *',
+};
