@@ -37,8 +37,15 @@ export interface SceneLayout {
   /**
    * `pitchDeg` is below the horizontal and `focalLength` in long edges of the photo. `facingDeg` is
    * clockwise from the nearer pole, so that a layout gets the same light in both hemispheres.
+   * A `gamma` below the default deepens shadows.
    */
-  camera: { height: number; pitchDeg: number; facingDeg: number; focalLength: number };
+  camera: {
+    height: number;
+    pitchDeg: number;
+    facingDeg: number;
+    focalLength: number;
+    gamma?: number;
+  };
   surfaces: Surface[];
   fences: Fence[];
   houses: House[];

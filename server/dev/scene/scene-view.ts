@@ -7,8 +7,8 @@ import { drawPolygon } from './svg.js';
 export const VIEW_UNITS = 1000;
 const NEAR_PLANE_DEPTH = 0.3;
 /** Direct light on level ground under a vertical sun, as a multiple of the light from the sky. */
-const DIRECT_LIGHT_RATIO = 2.5;
-const DISPLAY_GAMMA = 2.2;
+const DIRECT_LIGHT_RATIO = 3.5;
+const DEFAULT_GAMMA = 2.4;
 
 /** A drawn object, and the polygons of it that block the sun. */
 export interface SceneObject {
@@ -42,7 +42,8 @@ export class SceneView {
 
   /** The share of its sunlit brightness that the ground loses in shadow. */
   get shadowOpacity(): number {
-    return 1 - (1 + DIRECT_LIGHT_RATIO * Math.max(0, this.sun[2])) ** (-1 / DISPLAY_GAMMA);
+    const { gamma = DEFAULT_GAMMA } = this.camera;
+    return 1 - (1 + DIRECT_LIGHT_RATIO * Math.max(0, this.sun[2])) ** (-1 / gamma);
   }
 
   /** Interpolates a table of twelve values, one for the first day of each month. */

@@ -1,0 +1,11 @@
+import { mean, median } from 'es-toolkit';
+
+// NaN marks a point that a sample does not show. These skip it, and give NaN when nothing is left.
+
+export function getFiniteMean(values: number[]): number {
+  return mean(values.filter(Number.isFinite));
+}
+
+export function getFiniteMedian(values: number[]): number {
+  return median(values.filter(Number.isFinite));
+}
