@@ -1,0 +1,26 @@
+import type { Size } from '../alignment/similarity-transform.js';
+import type { PixelSample } from './foliage-mask.js';
+
+const MIN_BOX_EDGE_PX = 64;
+const MIN_LIT_VALUE = 0.2;
+/** A share of the box rather than its mean, so that a lit plant on a black ground is scored. */
+const MIN_LIT_FRACTION = 0.08;
+const MIN_CHROMA = 0.04;
+const MIN_COLOURED_FRACTION = 0.02;
+
+export function isBoxTooSmall(sizePx: Size): boolean {
+  return Math.min(sizePx.width, sizePx.height) < MIN_BOX_EDGE_PX;
+}
+
+export function isTooDark(samples: PixelSample[]): boolean {
+  const litSamples = samples.filter(({ value }) => value >= MIN_LIT_VALUE);
+  return litSamples.length / samples.length < MIN_LIT_FRACTION;
+}
+
+/** True for a camera's infrared night mode, and for a black-and-white photo. */
+export function isColourless(samples: PixelSample[]): boolean {
+  const colouredSamples = samples.filter(
+    ({ saturation, value }) => saturation * value >= MIN_CHROMA,
+  );
+  return colouredSamples.length / samples.length < MIN_COLOURED_FRACTION;
+}
