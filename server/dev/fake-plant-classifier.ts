@@ -16,6 +16,8 @@ export class FakePlantClassifier implements PlantClassifier {
     return Promise.resolve({
       predictions: this.predictions,
       healthyProbability: this.healthyProbability,
+      nonPlantProbability: 0,
+      discolorationMap: { size: 1, probabilities: Float32Array.of(0) },
     });
   }
 }

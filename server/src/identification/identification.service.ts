@@ -7,7 +7,7 @@ import { ApiError, NotFoundError } from '../http/api-error.js';
 import type { Box } from '../http/field-schemas.js';
 import { toPage, type Page } from '../http/pagination.js';
 import { PhotosService } from '../photos/photos.service.js';
-import { decodeBox } from '../plant-model/box-pixels.js';
+import { decodeBox, limitAspectRatio } from '../plant-model/box-pixels.js';
 import { PlantClassifier } from '../plant-model/plant-classifier.js';
 import { SpeciesService } from '../species/species.service.js';
 import { buildCandidates, isConfidentEnough } from './candidate-rules.js';
@@ -91,7 +91,8 @@ export class IdentificationService {
   }
 
   private async findCandidates(photoBytes: Buffer, box: Box): Promise<Candidate[]> {
-    const classification = await this.classifier.classifyImage(await decodeBox(photoBytes, box));
+    const image = await limitAspectRatio(await decodeBox(photoBytes, box));
+    const classification = await this.classifier.classifyImage(image);
     const predictions = classification.predictions.filter(isConfidentEnough);
     const speciesByName = await this.speciesService.findByScientificNames(
       predictions.map((prediction) => prediction.scientificName),

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { createTestJpeg } from '../../test/support/test-images.js';
-import { createModelInput, decodeBox, toPixelRegion } from './box-pixels.js';
+import { decodeBox, limitAspectRatio, toPixelRegion } from './box-pixels.js';
 
 describe('toPixelRegion', () => {
   it.each([
@@ -55,13 +55,13 @@ describe('decodeBox', () => {
   });
 });
 
-describe('createModelInput', () => {
+describe('limitAspectRatio', () => {
   it('keeps only the centre of an elongated image', async () => {
     const rowLength = 10 * 3;
     const whiteCentre = new Uint8Array(45 * rowLength).fill(255, 15 * rowLength, 30 * rowLength);
 
-    const input = await createModelInput({ data: whiteCentre, width: 10, height: 45 });
+    const image = await limitAspectRatio({ data: whiteCentre, width: 10, height: 45 });
 
-    expect(new Set(input)).toEqual(new Set([255]));
+    expect(image).toEqual({ data: Buffer.alloc(15 * rowLength, 255), width: 10, height: 15 });
   });
 });

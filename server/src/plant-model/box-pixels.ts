@@ -1,4 +1,4 @@
-import sharp, { type Region } from 'sharp';
+import sharp, { type Region, type Sharp } from 'sharp';
 import type { Box } from '../http/field-schemas.js';
 
 export const MODEL_INPUT_SIZE_PX = 256;
@@ -25,29 +25,38 @@ export function toPixelRegion(box: Box, size: ImageSize): Region {
 /** Decodes the whole box of an upright photo, with a short edge of at most the model's input size. */
 export async function decodeBox(photoBytes: Buffer, box: Box): Promise<RgbImage> {
   const photo = sharp(photoBytes);
-  const { data, info } = await photo
-    .extract(toPixelRegion(box, await photo.metadata()))
-    .resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, { fit: 'outside', withoutEnlargement: true })
-    .raw()
-    .toBuffer({ resolveWithObject: true });
-  return { data, width: info.width, height: info.height };
+  const region = toPixelRegion(box, await photo.metadata());
+  return toRgbImage(
+    photo
+      .extract(region)
+      .resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, {
+        fit: 'outside',
+        withoutEnlargement: true,
+      }),
+  );
 }
 
-/** Crops an elongated image around its centre, and stretches the rest to the model's square. */
-export function createModelInput({ data, width, height }: RgbImage): Promise<Uint8Array> {
-  const widthFraction = Math.min(1, (MAX_ASPECT_RATIO * height) / width);
-  const heightFraction = Math.min(1, (MAX_ASPECT_RATIO * width) / height);
-  const centreBox = {
-    x: (1 - widthFraction) / 2,
-    y: (1 - heightFraction) / 2,
-    width: widthFraction,
-    height: heightFraction,
-  };
-  return sharp(data, { raw: { width, height, channels: 3 } })
-    .extract(toPixelRegion(centreBox, { width, height }))
-    .resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, { fit: 'fill' })
-    .raw()
-    .toBuffer();
+/** Crops an elongated image around its centre, so that `createModelInput` keeps leaf shapes. */
+export function limitAspectRatio(image: RgbImage): Promise<RgbImage> {
+  const width = Math.min(1, (MAX_ASPECT_RATIO * image.height) / image.width);
+  const height = Math.min(1, (MAX_ASPECT_RATIO * image.width) / image.height);
+  const centreBox = { x: (1 - width) / 2, y: (1 - height) / 2, width, height };
+  return toRgbImage(fromRgbImage(image).extract(toPixelRegion(centreBox, image)));
+}
+
+export function createModelInput(image: RgbImage): Promise<RgbImage> {
+  return toRgbImage(
+    fromRgbImage(image).resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, { fit: 'fill' }),
+  );
+}
+
+function fromRgbImage({ data, width, height }: RgbImage): Sharp {
+  return sharp(data, { raw: { width, height, channels: 3 } });
+}
+
+async function toRgbImage(pipeline: Sharp): Promise<RgbImage> {
+  const { data, info } = await pipeline.raw().toBuffer({ resolveWithObject: true });
+  return { data, width: info.width, height: info.height };
 }
 
 function toPixelRange(

@@ -1,7 +1,7 @@
 import type { OnApplicationShutdown } from '@nestjs/common';
 import { Piscina } from 'piscina';
 import { getWorkerUrl } from '../imaging/worker-url.js';
-import { createModelInput, MODEL_INPUT_SIZE_PX, type RgbImage } from './box-pixels.js';
+import { createModelInput, type RgbImage } from './box-pixels.js';
 import type { InferenceRequest, InferenceResult } from './inference.worker.js';
 import type { ModelFiles } from './model-files.js';
 import type { Classification, PlantClassifier } from './plant-classifier.js';
@@ -23,10 +23,9 @@ export class OnnxPlantClassifier implements PlantClassifier, OnApplicationShutdo
 
   async classifyImage(image: RgbImage): Promise<Classification> {
     const { modelPath, labels } = this.modelFiles;
-    const { confidences, healthyProbability } = await this.worker.run({
+    const { confidences, ...otherOutputs } = await this.worker.run({
       modelPath,
-      pixels: await createModelInput(image),
-      sizePx: MODEL_INPUT_SIZE_PX,
+      image: await createModelInput(image),
     });
     if (confidences.length !== labels.length) {
       throw new Error(`${modelPath} has ${confidences.length} classes but ${labels.length} labels`);
@@ -34,6 +33,6 @@ export class OnnxPlantClassifier implements PlantClassifier, OnApplicationShutdo
     const predictions = labels
       .map((scientificName, index) => ({ scientificName, confidence: confidences[index] }))
       .sort((left, right) => right.confidence - left.confidence);
-    return { predictions, healthyProbability };
+    return { predictions, ...otherOutputs };
   }
 }

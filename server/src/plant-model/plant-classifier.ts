@@ -11,6 +11,12 @@ export interface Classification {
   predictions: Prediction[];
   /** The probability that the leaves show no disease. */
   healthyProbability: number;
+  nonPlantProbability: number;
+  /** A row-major grid over the image: the probability that a cell's yellow and brown are leaves. */
+  discolorationMap: { size: number; probabilities: Float32Array };
+  nonPlantProbability: number;
+  /** A row-major grid over the image: the probability that a cell's warm colours are leaves. */
+  discolorationMap: { size: number; probabilities: Float32Array };
 }
 
 export abstract class PlantClassifier {
