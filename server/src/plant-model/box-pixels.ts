@@ -27,12 +27,10 @@ export async function decodeBox(photoBytes: Buffer, box: Box): Promise<RgbImage>
   const photo = sharp(photoBytes);
   const region = toPixelRegion(box, await photo.metadata());
   return toRgbImage(
-    photo
-      .extract(region)
-      .resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, {
-        fit: 'outside',
-        withoutEnlargement: true,
-      }),
+    photo.extract(region).resize(MODEL_INPUT_SIZE_PX, MODEL_INPUT_SIZE_PX, {
+      fit: 'outside',
+      withoutEnlargement: true,
+    }),
   );
 }
 

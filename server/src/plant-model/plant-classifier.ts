@@ -14,9 +14,6 @@ export interface Classification {
   nonPlantProbability: number;
   /** A row-major grid over the image: the probability that a cell's yellow and brown are leaves. */
   discolorationMap: { size: number; probabilities: Float32Array };
-  nonPlantProbability: number;
-  /** A row-major grid over the image: the probability that a cell's warm colours are leaves. */
-  discolorationMap: { size: number; probabilities: Float32Array };
 }
 
 export abstract class PlantClassifier {
