@@ -3,7 +3,7 @@ import { renderScene, SCENE_LAYOUTS, type SceneLayoutName } from '../scene/index
 
 const FRAME_SIZE = { width: 1920, height: 1080 };
 /** Melbourne. Every frame shows its midday, so that a developer never sees a dark one. */
-export const MOCK_GARDEN_LOCATION = { lat: -37.8, lon: 145 };
+const MOCK_GARDEN_LOCATION = { lat: -37.8, lon: 145 };
 const MIDDAY_UTC = 'T01:00:00Z';
 
 export type FrameRenderer = (layoutName: SceneLayoutName, takenAt: Date) => Promise<Buffer>;

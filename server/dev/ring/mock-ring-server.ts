@@ -43,6 +43,7 @@ export class MockRingServer {
       ...options,
     };
     const app = express()
+      .disable('etag')
       .use(['/oauth', '/v1'], this.createRateLimiter(), requireClientHeaders)
       .use((request, response, next) => {
         const handler = this.queuedHandlers.shift();

@@ -20,19 +20,19 @@ import type { RateLimit } from '../rate-limits/rate-limiter.js';
 import { UserRateLimit } from '../rate-limits/user-rate-limit.guard.js';
 import { AccountLinkingService } from './accounts/account-linking.service.js';
 import {
-  accountClaimSchema,
   cameraConnectionSchema,
   cameraDevicePageSchema,
   cameraLinkPageSchema,
   cameraLinkSchema,
   cameraLinkSettingsSchema,
+  connectionRequestSchema,
   deviceIdSchema,
-  type AccountClaim,
   type CameraConnection,
   type CameraDeviceDto,
   type CameraLinkDto,
   type CameraLinkPage,
   type CameraLinkSettings,
+  type ConnectionRequest,
 } from './camera.dto.js';
 import { CameraDevicesService } from './capture/camera-devices.service.js';
 import { CameraLinksService } from './links/camera-links.service.js';
@@ -62,9 +62,9 @@ export class CameraController {
   @JsonResponse(cameraConnectionSchema)
   linkCameraAccount(
     @CurrentUser() user: User,
-    @Body({ schema: accountClaimSchema.optional() }) claim: AccountClaim | undefined,
+    @Body({ schema: connectionRequestSchema.optional() }) request: ConnectionRequest | undefined,
   ): Promise<CameraConnection> {
-    return this.linkingService.linkAccount(user, claim);
+    return this.linkingService.linkAccount(user, request ?? {});
   }
 
   @Delete('account')

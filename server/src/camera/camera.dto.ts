@@ -18,12 +18,18 @@ const captureTimeSchema = z
   .regex(/^([01]?\d|2[0-3]):[0-5]\d$/, 'must be a 24-hour time as HH:mm')
   .overwrite((time) => time.padStart('HH:mm'.length, '0'));
 
-export const accountClaimSchema = z
-  .object({
-    nonce: z.string().min(1).max(128),
-    time: fromNumericString(z.int().min(0)).describe('Epoch milliseconds, as Ring sent them.'),
-  })
-  .meta({ id: 'CameraAccountClaim' });
+export const accountClaimSchema = z.object({
+  nonce: z.string().min(1).max(128),
+  time: fromNumericString(z.int().min(0)).describe('Epoch milliseconds, as Ring sent them.'),
+});
+
+export const connectionRequestSchema = accountClaimSchema
+  .partial()
+  .refine(
+    ({ nonce, time }) => (nonce === undefined) === (time === undefined),
+    'nonce and time must be sent together',
+  )
+  .meta({ id: 'CameraConnectionRequest' });
 
 export const cameraConnectionSchema = z
   .object({
@@ -88,6 +94,7 @@ const cameraDeviceSchema = z
 export const cameraDevicePageSchema = createPageSchema(cameraDeviceSchema);
 
 export type AccountClaim = z.infer<typeof accountClaimSchema>;
+export type ConnectionRequest = z.infer<typeof connectionRequestSchema>;
 export type CameraConnection = z.infer<typeof cameraConnectionSchema>;
 export type CameraLinkSettings = z.infer<typeof cameraLinkSettingsSchema>;
 export type CameraLinkDto = z.infer<typeof cameraLinkSchema>;

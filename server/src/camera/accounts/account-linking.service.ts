@@ -7,7 +7,7 @@ import type { CameraAccount, UnclaimedCameraAccount } from '../../database/schem
 import type { User } from '../../database/schema/users.js';
 import { ApiError } from '../../http/api-error.js';
 import { getFailure, InvalidNonceError } from '../camera-errors.js';
-import type { AccountClaim, CameraConnection } from '../camera.dto.js';
+import type { AccountClaim, CameraConnection, ConnectionRequest } from '../camera.dto.js';
 import { CameraLinksService } from '../links/camera-links.service.js';
 import { requireRingConfig } from '../ring/require-ring-config.js';
 import { RingClient } from '../ring/ring-client.js';
@@ -45,10 +45,11 @@ export class AccountLinkingService {
     });
   }
 
-  async linkAccount(user: User, claim: AccountClaim | undefined): Promise<CameraConnection> {
+  async linkAccount(user: User, { nonce, time }: ConnectionRequest): Promise<CameraConnection> {
     const { connectUrl } = requireRingConfig(this.config);
-    const account = claim && (await this.claimAccount(user, claim));
-    return { connectUrl, tokenRef: account?.id ?? null };
+    if (nonce === undefined || time === undefined) return { connectUrl, tokenRef: null };
+    const account = await this.claimAccount(user, { nonce, time });
+    return { connectUrl, tokenRef: account.id };
   }
 
   /** Throws `InvalidNonceError` unless `claim` matches an account. Changes nothing. */

@@ -1,7 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { Clock } from '../../clock/clock.js';
 import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock/durations.js';
-import { Database } from '../../database/database.js';
+import { Database, type Executor } from '../../database/database.js';
 import type { CameraAccount } from '../../database/schema/camera.js';
 import { refreshCameraTokensJob } from '../../jobs/definitions/camera.jobs.js';
 import { JobQueue } from '../../jobs/job-queue.js';
@@ -13,11 +14,15 @@ import { TokenCipher } from './token-cipher.js';
 const EXPIRY_MARGIN_MS = 5 * MINUTE_MS;
 /** An unused refresh token expires after about 30 days. */
 const REFRESH_INTERVAL_MS = DAY_MS;
+/** A rotation holds a database connection, so a slow Ring could otherwise exhaust the pool. */
+const MAX_CONCURRENT_ROTATIONS = 6;
 
 type ActiveAccount = CameraAccount & { encryptedTokens: string };
 
 @Injectable()
 export class CameraTokensService {
+  private readonly limitRotations = pLimit(MAX_CONCURRENT_ROTATIONS);
+
   constructor(
     private readonly database: Database,
     private readonly repository: CameraAccountsRepository,
@@ -75,23 +80,28 @@ export class CameraTokensService {
     return requireActiveAccount(await this.rotateTokens(account));
   }
 
-  /**
-   * Refresh tokens are single-use, so the row is locked during rotation and the result is committed
-   * before any other request. Returns the account as it is afterwards.
-   */
+  /** Commits the new tokens before any request uses them. Returns the account as it is afterwards. */
   private rotateTokens(staleAccount: ActiveAccount): Promise<CameraAccount | undefined> {
-    return this.database.transaction(async (transaction) => {
-      const account = await this.repository.lockAccount(transaction, staleAccount.userId);
-      // Another process rotated or removed the tokens first.
-      if (account?.encryptedTokens !== staleAccount.encryptedTokens) return account;
+    return this.limitRotations(() =>
+      this.database.transaction((transaction) => this.rotateUnderLock(transaction, staleAccount)),
+    );
+  }
 
-      const changes = {
-        encryptedTokens: await this.requestEncryptedTokens(staleAccount),
-        refreshedAt: this.clock.now(),
-      };
-      await this.repository.replaceTokens(transaction, staleAccount, changes);
-      return { ...account, ...changes };
-    });
+  /** Refresh tokens are single-use, so two processes must not send the same one. */
+  private async rotateUnderLock(
+    transaction: Executor,
+    staleAccount: ActiveAccount,
+  ): Promise<CameraAccount | undefined> {
+    const account = await this.repository.lockAccount(transaction, staleAccount.userId);
+    // Another request rotated or removed the tokens first.
+    if (account?.encryptedTokens !== staleAccount.encryptedTokens) return account;
+
+    const changes = {
+      encryptedTokens: await this.requestEncryptedTokens(staleAccount),
+      refreshedAt: this.clock.now(),
+    };
+    await this.repository.replaceTokens(transaction, staleAccount, changes);
+    return { ...account, ...changes };
   }
 
   /** Returns null when Ring rejects the refresh token. */

@@ -30,7 +30,6 @@ const STYLES = `
   header { display: flex; align-items: center; gap: .625rem; color: var(--primary); font-size: 1.25rem; font-weight: 700; }
   header svg { width: 2.5rem; padding: .5rem; border-radius: .75rem; background: var(--primary); color: var(--on-primary); }
   h1 { margin: 2rem 0 .5rem; font-size: 1.625rem; line-height: 1.25; }
-  h2 { margin: 2rem 0 .25rem; font-size: 1.125rem; }
   p { margin: 0 0 1rem; color: var(--secondary-text); }
   strong { color: var(--text); }
   label { display: block; margin: 1.5rem 0 .375rem; font-weight: 600; }

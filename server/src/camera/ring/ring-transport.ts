@@ -1,14 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import { setTimeout } from 'node:timers/promises';
-import pLimit from 'p-limit';
 import { Clock } from '../../clock/clock.js';
 import { SECOND_MS } from '../../clock/durations.js';
 import { AppConfig } from '../../config/app-config.js';
 import { CameraError } from '../camera-errors.js';
 import { requireRingConfig } from './require-ring-config.js';
 
-/** Ring allows 100 for each client ID, so two processes together stay below its limit. */
-const MAX_REQUESTS_PER_SECOND = 45;
+/** Ring allows 100 for each client ID, so four processes together stay within its limit. */
+const MAX_REQUESTS_PER_SECOND = 25;
 const MAX_RESPONSE_BYTES = 10 * 1024 * 1024;
 const MAX_ATTEMPT_COUNT = 3;
 const DEFAULT_RETRY_DELAY_MS = SECOND_MS;
@@ -31,7 +30,7 @@ export interface RingResponse {
 /** Sends requests within Ring's rate limit, with a timeout and a size limit. Follows no redirect. */
 @Injectable()
 export class RingTransport {
-  private readonly limitRequests = pLimit(MAX_REQUESTS_PER_SECOND);
+  private nextRequestSlot = Promise.resolve();
 
   constructor(
     private readonly config: AppConfig,
@@ -61,14 +60,11 @@ export class RingTransport {
     }
   }
 
-  /** Each request occupies a slot for one second from its start. */
+  /** Spaces requests evenly, because captures that run in bursts delay the API's responses. */
   private acquireRequestSlot(): Promise<void> {
-    return new Promise((resolve) => {
-      void this.limitRequests(() => {
-        resolve();
-        return setTimeout(SECOND_MS);
-      });
-    });
+    const slot = this.nextRequestSlot;
+    this.nextRequestSlot = slot.then(() => setTimeout(SECOND_MS / MAX_REQUESTS_PER_SECOND));
+    return slot;
   }
 }
 
