@@ -14,6 +14,7 @@ import {
   UnsupportedImageTypeError,
 } from './image-errors.js';
 import { createRenditions, type Renditions } from './renditions.js';
+import { getWorkerUrl } from './worker-url.js';
 
 const MAX_PIXEL_COUNT = 100_000_000;
 /** Bounds memory, and leaves cores and libuv's four threads available for other requests. */
@@ -27,7 +28,7 @@ export interface NormalizedImage extends Renditions {
 export class ImagingService implements OnApplicationShutdown {
   private readonly limitDecodes = pLimit(MAX_CONCURRENT_DECODES);
   private readonly heicWorkers = new Piscina<HeicConversion, Uint8Array>({
-    filename: new URL('./heic.worker.js', import.meta.url).href,
+    filename: getWorkerUrl('heic.worker', import.meta.url),
     minThreads: 0,
     maxThreads: MAX_CONCURRENT_DECODES,
     idleTimeout: MINUTE_MS,

@@ -1,8 +1,8 @@
-import { constants, createReadStream } from 'node:fs';
+import { constants } from 'node:fs';
 import { access, mkdir, open, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Readable } from 'node:stream';
-import { MediaStorage, type ByteRange, type FileContent } from './media-storage.js';
+import { MediaStorage, type ByteRange } from './media-storage.js';
 
 const PARTIAL_SUFFIX = '.partial';
 
@@ -11,11 +11,10 @@ export class DirectoryMediaStorage extends MediaStorage {
     super();
   }
 
-  async writeFile(key: string, content: FileContent): Promise<void> {
+  async writeFile(key: string, content: Buffer): Promise<void> {
     const filePath = this.getPath(key);
     await mkdir(path.dirname(filePath), { recursive: true });
-    const data = Buffer.isBuffer(content) ? content : createReadStream(content.path);
-    await writeFile(filePath + PARTIAL_SUFFIX, data, { flush: true });
+    await writeFile(filePath + PARTIAL_SUFFIX, content, { flush: true });
     await rename(filePath + PARTIAL_SUFFIX, filePath);
   }
 

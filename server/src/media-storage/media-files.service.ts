@@ -7,14 +7,14 @@ import { ApiError } from '../http/api-error.js';
 import { deletePendingFilesJob } from '../jobs/definitions/maintenance.jobs.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { JobRegistry } from '../jobs/job-registry.js';
-import { MediaStorage, type FileContent } from './media-storage.js';
+import { MediaStorage } from './media-storage.js';
 import { PendingFileDeletionsRepository } from './pending-file-deletions.repository.js';
 
 const UNCOMMITTED_FILE_RETENTION_MS = HOUR_MS;
 const DELETION_BATCH_SIZE = 50;
 
 export interface MediaFiles {
-  content: FileContent;
+  content: Buffer;
   extension: 'jpg' | 'mp4';
   thumbnail: Buffer;
 }

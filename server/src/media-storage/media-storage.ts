@@ -6,12 +6,9 @@ export interface ByteRange {
   end: number;
 }
 
-/** Bytes in memory, or a local file that is too large to hold there. */
-export type FileContent = Buffer | { path: string };
-
 export abstract class MediaStorage {
   /** Resolves once the file is durable. A reader never sees a partial file. */
-  abstract writeFile(key: string, content: FileContent): Promise<void>;
+  abstract writeFile(key: string, content: Buffer): Promise<void>;
 
   abstract readFile(key: string): Promise<Buffer>;
 

@@ -1,10 +1,9 @@
 import { S3 } from '@aws-sdk/client-s3';
-import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { SECOND_MS } from '../clock/durations.js';
 import type { S3StorageConfig } from '../config/app-config.js';
-import { MediaStorage, type ByteRange, type FileContent } from './media-storage.js';
+import { MediaStorage, type ByteRange } from './media-storage.js';
 
 export class S3MediaStorage extends MediaStorage {
   private readonly client: S3;
@@ -24,9 +23,8 @@ export class S3MediaStorage extends MediaStorage {
     });
   }
 
-  async writeFile(key: string, content: FileContent): Promise<void> {
-    const body = Buffer.isBuffer(content) ? content : createReadStream(content.path);
-    await this.client.putObject({ Bucket: this.bucket, Key: key, Body: body });
+  async writeFile(key: string, content: Buffer): Promise<void> {
+    await this.client.putObject({ Bucket: this.bucket, Key: key, Body: content });
   }
 
   async readFile(key: string): Promise<Buffer> {

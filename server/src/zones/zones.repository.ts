@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, countDistinct, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database.js';
 import { buildKeysetClauses, type PageRequest } from '../database/keyset.js';
 import { alerts } from '../database/schema/alerts.js';
@@ -46,20 +46,23 @@ export class ZonesRepository {
   }
 
   async countDependents(zone: Zone): Promise<DeletionImpact> {
-    const [impact] = await this.database
-      .select({
-        photoCount: this.database.$count(photos, eq(photos.zoneId, zone.id)),
-        plantCount: this.database.$count(plants, eq(plants.zoneId, zone.id)),
-        artefactCount: this.database.$count(artefacts, eq(artefacts.zoneId, zone.id)),
-        movedPlantCount: countDistinct(plants.id),
-      })
+    return {
+      photoCount: await this.database.$count(photos, eq(photos.zoneId, zone.id)),
+      plantCount: await this.database.$count(plants, eq(plants.zoneId, zone.id)),
+      artefactCount: await this.database.$count(artefacts, eq(artefacts.zoneId, zone.id)),
+      movedPlantCount: (await this.listMovedPlantIds(this.database, zone)).length,
+    };
+  }
+
+  /** Plants of other zones that are tagged in this zone's photos. */
+  async listMovedPlantIds(executor: Executor, zone: Zone): Promise<string[]> {
+    const rows = await executor
+      .selectDistinct({ id: plants.id })
       .from(plants)
       .innerJoin(plantPhotos, eq(plantPhotos.plantId, plants.id))
       .innerJoin(photos, eq(photos.id, plantPhotos.photoId))
-      .where(
-        and(eq(plants.userId, zone.userId), ne(plants.zoneId, zone.id), eq(photos.zoneId, zone.id)),
-      );
-    return impact;
+      .where(and(ne(plants.zoneId, zone.id), eq(photos.zoneId, zone.id)));
+    return rows.map((row) => row.id);
   }
 
   async insertZone(values: typeof zones.$inferInsert): Promise<void> {

@@ -6,6 +6,8 @@ import type { PageRequest } from '../database/keyset.js';
 import type { Zone } from '../database/schema/zones.js';
 import { NotFoundError } from '../http/api-error.js';
 import { toPage, type Page } from '../http/pagination.js';
+import { refreshZoneCareJob } from '../jobs/definitions/care.jobs.js';
+import { reconcileScoresJob } from '../jobs/definitions/health.jobs.js';
 import { recomputeHeatmapsJob } from '../jobs/definitions/sunlight.jobs.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { MediaFilesService } from '../media-storage/media-files.service.js';
@@ -57,13 +59,17 @@ export class ZonesService {
     ) {
       throw new NotFoundError('photo', changes.coverPhotoId);
     }
-    const { lat, lon } = { ...zone, ...changes };
+    const { lat, lon, type } = { ...zone, ...changes };
+    const hasLocationChanged = lat !== zone.lat || lon !== zone.lon;
     await this.database.transaction(async (transaction) => {
       await this.repository.updateZone(transaction, zone, {
         ...changes,
         updatedAt: this.clock.now(),
       });
-      if (lat !== zone.lat || lon !== zone.lon) {
+      if (hasLocationChanged || type !== zone.type) {
+        await this.jobQueue.enqueueJob(transaction, refreshZoneCareJob, { userId, zoneId });
+      }
+      if (hasLocationChanged || changes.coverPhotoId !== undefined) {
         await this.jobQueue.enqueueJob(transaction, recomputeHeatmapsJob, { userId, zoneId });
       }
     });
@@ -77,6 +83,9 @@ export class ZonesService {
   async deleteZone(userId: string, zoneId: string): Promise<void> {
     const zone = await this.getZone(userId, zoneId);
     await this.database.transaction(async (transaction) => {
+      for (const plantId of await this.repository.listMovedPlantIds(transaction, zone)) {
+        await this.jobQueue.enqueueJob(transaction, reconcileScoresJob, { userId, plantId });
+      }
       await this.repository.deleteZone(transaction, zone);
       await this.mediaFiles.enqueueFileDeletion(transaction);
     });

@@ -1,5 +1,6 @@
 import type { ValueProvider } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { Expo } from 'expo-server-sdk';
 import { mkdtemp, readdir, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
@@ -8,6 +9,7 @@ import { createApp } from '../../dev/create-app.js';
 import { dropDatabase } from '../../dev/database-administration.js';
 import { createDevelopmentConfig } from '../../dev/development-config.js';
 import { FakeClock } from '../../dev/fake-clock.js';
+import { MockPushServer } from '../../dev/mock-push-server.js';
 import { MockSmtpServer } from '../../dev/mock-smtp-server.js';
 import { TestAuthenticator } from '../../dev/test-authenticator.js';
 import type { SessionRequest } from '../../src/auth/auth.dto.js';
@@ -26,12 +28,17 @@ export interface TestServerOptions {
   environment?: Environment;
   /** Keeps the production sign-in instead of the test login. */
   useEmailSignIn?: boolean;
+  /** A free port by default. */
+  port?: number;
+  /** Runs before the application listens. */
+  configureApp?: (app: NestExpressApplication) => void;
 }
 
 /** The whole application on a loopback port, with its own database, media directory and mailbox. */
 export class TestServer {
   readonly clock = new FakeClock();
   readonly smtpServer = new MockSmtpServer();
+  readonly pushServer = new MockPushServer();
   // Assigned by `start`, so that a test file can declare its server before `beforeAll` runs.
   app!: NestExpressApplication;
   url!: string;
@@ -49,6 +56,7 @@ export class TestServer {
     this.databaseUrl = await createTestDatabase();
     this.mediaDirectory = await mkdtemp(path.join(tmpdir(), 'yardlapse-media-'));
     this.smtpUrl = await this.smtpServer.start();
+    await this.pushServer.start();
     await this.startPrimary();
     return this;
   }
@@ -61,13 +69,14 @@ export class TestServer {
   async stop(): Promise<void> {
     await this.app.close();
     await this.smtpServer.stop();
+    await this.pushServer.stop();
     await dropDatabase(this.databaseUrl);
     await rm(this.mediaDirectory, { recursive: true, force: true });
   }
 
   /** Starts another instance on the same database, media and clock. The caller closes it. */
   async startReplica(): Promise<NestExpressApplication> {
-    const { environment, overrides = [], useEmailSignIn } = this.options;
+    const { environment, overrides = [], useEmailSignIn, port = 0, configureApp } = this.options;
     const config = createDevelopmentConfig({
       DATABASE_URL: this.databaseUrl,
       MEDIA_DIRECTORY: this.mediaDirectory,
@@ -78,10 +87,12 @@ export class TestServer {
     });
     const app = await createApp(config, [
       { provide: Clock, useValue: this.clock },
+      { provide: Expo, useValue: this.pushServer.createClient() },
       ...(useEmailSignIn ? [] : [{ provide: Authenticator, useValue: new TestAuthenticator() }]),
       ...overrides,
     ]);
-    await app.listen(0, '127.0.0.1');
+    configureApp?.(app);
+    await app.listen(port, '127.0.0.1');
     return app;
   }
 

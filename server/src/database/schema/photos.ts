@@ -8,6 +8,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  unique,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../columns.js';
@@ -47,6 +48,8 @@ export const photos = pgTable(
   (table) => [
     index('photos_zone_index').on(table.zoneId, table.takenAt, table.id),
     index('photos_user_index').on(table.userId),
+    // Tags and scores copy `takenAt`; a foreign key to this pair keeps the copies current.
+    unique('photos_taken_at_key').on(table.id, table.takenAt),
   ],
 );
 
