@@ -46,7 +46,7 @@ const backyard: SceneLayout = {
   ],
   houses: [
     { ...COTTAGE, footprint: [1, 13, 7, 17.5] },
-    { ...SHADING_HOUSE, footprint: [-10, -1, -3.2, 3.2] },
+    { ...SHADING_HOUSE, footprint: [-10, -1, -3.2, 3.8] },
   ],
   plantings: [
     ...createPlantings('apple', [-3.7, 10.2]),

@@ -48,7 +48,7 @@ export function renderScene(options: SceneOptions): Promise<Buffer> {
     ...layout.surfaces.map((surface) => drawSurface(view, surface)),
     drawFallenLeaves(view),
     sunHeight > 0
-      ? `<g opacity="${view.shadowOpacity}">${drawShadows(view, objects, '#04182c')}</g>`
+      ? `<g opacity="${view.shadowOpacity}">${drawShadows(view, objects, '#020e24')}</g>`
       : '',
     ...sortBy(objects, [(object) => -object.distance]).map((object) => object.svg),
     `<rect ${WHOLE_VIEW} fill="#ff9d3c" opacity="${clamp(0.16 - Math.abs(sunHeight) * 0.4, 0, 1)}"/>`,

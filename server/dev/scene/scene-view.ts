@@ -8,7 +8,7 @@ export const VIEW_UNITS = 1000;
 const NEAR_PLANE_DEPTH = 0.3;
 /** Direct light on level ground under a vertical sun, as a multiple of the light from the sky. */
 const DIRECT_LIGHT_RATIO = 3.5;
-const DEFAULT_GAMMA = 2.4;
+const DEFAULT_GAMMA = 2.2;
 
 /** A drawn object, and the polygons of it that block the sun. */
 export interface SceneObject {

@@ -1,4 +1,4 @@
-import { mean, median } from 'es-toolkit';
+import { mean, median, minBy } from 'es-toolkit';
 
 // NaN marks a point that a sample does not show. These skip it, and give NaN when nothing is left.
 
@@ -8,4 +8,8 @@ export function getFiniteMean(values: number[]): number {
 
 export function getFiniteMedian(values: number[]): number {
   return median(values.filter(Number.isFinite));
+}
+
+export function getFiniteMinimum(values: number[]): number {
+  return minBy(values.filter(Number.isFinite), (value) => value) ?? NaN;
 }

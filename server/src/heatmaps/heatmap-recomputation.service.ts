@@ -30,18 +30,22 @@ export class HeatmapRecomputationService implements OnModuleInit, OnApplicationS
   ) {}
 
   onModuleInit(): void {
-    this.jobRegistry.registerHandler(recomputeHeatmapsJob, async ({ zoneId }, { signal }) => {
-      await this.measureNewPhotos(zoneId, signal);
-      await this.recomputeHeatmaps(zoneId);
-    });
+    this.jobRegistry.registerHandler(recomputeHeatmapsJob, ({ zoneId }, { signal }) =>
+      this.recomputeHeatmaps(zoneId, signal),
+    );
   }
 
   async onApplicationShutdown(): Promise<void> {
     await this.workers.destroy();
   }
 
+  async recomputeHeatmaps(zoneId: string, signal?: AbortSignal): Promise<void> {
+    await this.measureNewPhotos(zoneId, signal);
+    await this.rebuildHeatmaps(zoneId);
+  }
+
   /** Reads under the zone's lock, so that an older result cannot overwrite a newer one. */
-  recomputeHeatmaps(zoneId: string): Promise<void> {
+  private rebuildHeatmaps(zoneId: string): Promise<void> {
     return this.database.transaction(async (transaction) => {
       const zone = await this.repository.lockZone(transaction, zoneId);
       if (!zone) return;
@@ -62,9 +66,9 @@ export class HeatmapRecomputationService implements OnModuleInit, OnApplicationS
     });
   }
 
-  private async measureNewPhotos(zoneId: string, signal: AbortSignal): Promise<void> {
+  private async measureNewPhotos(zoneId: string, signal?: AbortSignal): Promise<void> {
     for (const photo of await this.repository.listUnmeasuredPhotos(zoneId)) {
-      signal.throwIfAborted();
+      signal?.throwIfAborted();
       await this.database.transaction(async (transaction) => {
         if (!(await this.repository.lockPhotos(transaction, [photo.id]))) return;
         const luma = await measureBrightnessGrid(await this.storage.readFile(photo.thumbnailKey));

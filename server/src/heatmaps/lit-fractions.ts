@@ -1,5 +1,5 @@
 import { groupBy, range, sortBy } from 'es-toolkit';
-import { sortedIndexBy } from 'es-toolkit/compat';
+import sortedIndexBy from 'es-toolkit/compat/sortedIndexBy';
 import { CELL_POINT_INDEXES } from './brightness-grid.js';
 import { getFiniteMean } from './finite-statistics.js';
 import {
@@ -13,7 +13,9 @@ import { estimateSurface, getZoneMedian, subtractSurface } from './surface-brigh
 /** Wet paving and a changing sky reach about 1.4 on overcast days; sun reaches 2 or more. */
 const MIN_SHADOW_CONTRAST = 1.5;
 /** A lower sun gives glare and a colour cast rather than measurable shadows. */
-const MIN_SUN_ALTITUDE_DEG = 8;
+const MIN_SHADOW_ALTITUDE_DEG = 8;
+/** A lower sun is behind the skyline of almost every garden. */
+const MIN_SUNLIT_ALTITUDE_DEG = 3;
 const MOSTLY_LIT_FRACTION = 0.5;
 const SAME_TIME_OF_DAY_HOURS = 0.5;
 /** The surface fit takes quadratic time, so it uses this many samples at most. */
@@ -71,7 +73,7 @@ function selectAcrossHours(samples: LightSample[]): LightSample[] {
 }
 
 function showsShadows(sample: CorrectedSample): boolean {
-  return sample.sunAltitudeDeg >= MIN_SUN_ALTITUDE_DEG && getContrast(sample.levels) > 1;
+  return sample.sunAltitudeDeg >= MIN_SHADOW_ALTITUDE_DEG && getContrast(sample.levels) > 1;
 }
 
 /**
@@ -87,7 +89,7 @@ function inferMask(sample: CorrectedSample, shadowedSamples: CorrectedSample[]):
   const sameTimeMask = sameTime ? createMask(sameTime.light, sameTime.levels) : [];
   const masks = neighbours.map(({ light, levels }) => createMask(light, levels));
   const isSunny =
-    sample.sunAltitudeDeg >= MIN_SUN_ALTITUDE_DEG &&
+    sample.sunAltitudeDeg >= MIN_SUNLIT_ALTITUDE_DEG &&
     masks.some((mask) => getFiniteMean(mask) > MOSTLY_LIT_FRACTION) &&
     neighbours.some(({ levels }) => sample.levels.sun > getLitThreshold(levels));
   return sample.light.map((value, point) => {
