@@ -15,7 +15,7 @@ import { CareContextRepository, type PlantRecord } from './care-context.reposito
 
 const FORECAST_DAY_COUNT = 7;
 
-/** Gathers the rules' inputs for any number of plants with a constant number of queries. */
+/** Gathers the rules' inputs for plants of one user, with a constant number of queries. */
 @Injectable()
 export class CareContextLoader {
   constructor(
@@ -28,19 +28,20 @@ export class CareContextLoader {
   async loadContexts(transaction: Executor, plantIds: string[]): Promise<CareContext[]> {
     const now = this.clock.now();
     const records = await this.repository.listPlantRecords(transaction, plantIds);
+    if (records.length === 0) return [];
+
+    const today = getLocalDate(now, records[0].timeZone);
     const scores = await this.repository.listNewestScores(transaction, plantIds);
     const scoresByPlantId = groupBy(scores, (score) => score.plantId);
     const lightByPlantId = await this.heatmapsService.getPlantLightCategories(
       transaction,
       plantIds,
-      now,
+      new Date(today),
     );
 
     const recordsByZoneId = groupBy(records, ({ zone }) => zone.id);
     return Object.values(recordsByZoneId).flatMap((zoneRecords) => {
-      const [{ zone, timeZone }] = zoneRecords;
-      const today = getLocalDate(now, timeZone);
-      const zoneWeather = this.findWeather(zone, today);
+      const zoneWeather = this.findWeather(zoneRecords[0].zone, today);
       return zoneRecords.map((record) =>
         buildCareContext({
           record,

@@ -5,7 +5,7 @@ import { pick } from 'es-toolkit';
 import type { Executor } from '../database/database.js';
 import { healthScores, type HealthScore } from '../database/schema/health-scores.js';
 import { photos, type Photo } from '../database/schema/photos.js';
-import { plants, type Plant } from '../database/schema/plants.js';
+import { effectiveNeeds, plants, type Plant } from '../database/schema/plants.js';
 import { species } from '../database/schema/species.js';
 import { users } from '../database/schema/users.js';
 import { zones, type Zone } from '../database/schema/zones.js';
@@ -15,7 +15,9 @@ export type ScoreRecord = Pick<Photo, 'source'> &
   Pick<HealthScore, 'id' | 'plantId' | 'takenAt' | 'score' | 'colour' | 'leafCondition' | 'growth'>;
 
 export interface PlantRecord {
-  plant: Pick<Plant, 'id' | 'userId' | 'status' | 'lightNeed' | 'waterNeed' | 'frostHardy'>;
+  plant: Pick<Plant, 'id' | 'userId' | 'status' | 'lightNeed'>;
+  /** The user's override, else the species' trait. */
+  needs: Pick<Plant, 'waterNeed' | 'frostHardy'>;
   zone: Pick<Zone, 'id' | 'type' | 'lat' | 'lon'>;
   species: Species | null;
   genusCategory: Species['category'];
@@ -28,7 +30,8 @@ export class CareContextRepository {
     const genus = alias(species, 'genus');
     return transaction
       .select({
-        plant: pick(plants, ['id', 'userId', 'status', 'lightNeed', 'waterNeed', 'frostHardy']),
+        plant: pick(plants, ['id', 'userId', 'status', 'lightNeed']),
+        needs: effectiveNeeds,
         zone: pick(zones, ['id', 'type', 'lat', 'lon']),
         species,
         genusCategory: genus.category,

@@ -53,7 +53,7 @@ export function buildCareContext({
   today,
   now,
 }: CareInputs): CareContext {
-  const { plant, zone, species, genusCategory, timeZone } = record;
+  const { plant, needs, zone, species, genusCategory, timeZone } = record;
   const category =
     species?.category ?? GENUS_WIDE_CATEGORIES.find((name) => name === genusCategory) ?? null;
   const placement = getPlacement(zone.type, category);
@@ -64,8 +64,8 @@ export function buildCareContext({
     category,
     genus: species?.scientificName.split(' ')[0] ?? null,
     family: species?.family ?? null,
-    frostHardy: plant.frostHardy ?? species?.frostHardy ?? null,
-    waterNeed: plant.waterNeed ?? species?.waterNeed ?? null,
+    frostHardy: needs.frostHardy,
+    waterNeed: needs.waterNeed,
     toleratedLight: plant.lightNeed ? [plant.lightNeed] : (species?.toleratedLight ?? null),
     heatTolerance: species?.heatTolerance ?? null,
     lifeCycle: species?.lifeCycle ?? null,

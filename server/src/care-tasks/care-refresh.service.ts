@@ -51,19 +51,18 @@ export class CareRefreshService implements OnModuleInit {
     );
   }
 
-  /** Raises score alerts if `score` is the plant's newest. The caller holds the plant's row lock. */
+  /** Raises score alerts if `score` is recent and the newest. The caller holds the row lock. */
   async applyNewScore(
     transaction: Executor,
     score: { id: string; plantId: string },
   ): Promise<void> {
     const [plant] = await this.contextLoader.loadContexts(transaction, [score.plantId]);
-    const [newestScore] = plant.scores;
-    const trigger = newestScore.id === score.id ? 'score' : null;
+    const trigger = plant.recentScore?.id === score.id ? 'score' : null;
     const raisedCount = await this.alertsService.reconcileAlerts(transaction, [plant], trigger);
     await this.reconcileTasks(transaction, [plant]);
     if (raisedCount === 0) return;
 
-    const delayMs = newestScore.source === 'camera' ? SNAPSHOT_PUSH_DELAY_MS : 0;
+    const delayMs = plant.recentScore?.source === 'camera' ? SNAPSHOT_PUSH_DELAY_MS : 0;
     await this.jobQueue.enqueueJob(
       transaction,
       pushAlertsJob,

@@ -39,12 +39,18 @@ describe('planTaskChanges', () => {
     });
   });
 
-  it('keeps the ID and due date of a task whose wording changes', () => {
-    const { saved } = planChanges([{ ...SUGGESTION, text: 'Replant it' }], {
-      pendingTasks: [TASK],
-    });
+  it('keeps the ID and due date of a task whose reason changes', () => {
+    const reasonByUnits = { metric: 'Too shady.', imperial: 'Too shady.' };
 
-    expect(saved).toMatchObject([{ id: 'task', dueAt: '2027-07-01', text: 'Replant it' }]);
+    const { saved } = planChanges([{ ...SUGGESTION, reasonByUnits }], { pendingTasks: [TASK] });
+
+    expect(saved).toMatchObject([{ id: 'task', dueAt: '2027-07-01', reasonByUnits }]);
+  });
+
+  it('gives a task whose text changes a new due date', () => {
+    const { saved } = planChanges([{ ...SUGGESTION, text: 'Replant' }], { pendingTasks: [TASK] });
+
+    expect(saved).toMatchObject([{ id: 'task', dueAt: '2027-07-29', text: 'Replant' }]);
   });
 
   it('withdraws a task that is no longer suggested', () => {

@@ -36,22 +36,16 @@ export function planTaskChanges(
 
   for (const suggestion of suggestions) {
     const { kind, topic, text, reasonByUnits, leadDays } = suggestion;
+    const dueAt = addDays(today, leadDays);
     const openTask = openTasks.find((task) => task.topic === topic);
     if (openTask) {
       const updatedTask = { ...openTask, text, reasonByUnits };
+      // New text, such as the next season's check, is not overdue on account of the old.
+      if (text !== openTask.text) updatedTask.dueAt = dueAt;
       if (!isEqual(updatedTask, openTask)) saved.push(updatedTask);
     } else if (hasIntervalElapsed(plant, suggestion, completions)) {
       const id = pendingTasks.find((task) => task.topic === topic)?.id;
-      saved.push({
-        id,
-        userId,
-        plantId,
-        kind,
-        topic,
-        text,
-        reasonByUnits,
-        dueAt: addDays(today, leadDays),
-      });
+      saved.push({ id, userId, plantId, kind, topic, text, reasonByUnits, dueAt });
     }
   }
 
