@@ -1,10 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { decodeBox, toPixelRegion } from '../plant-model/box-pixels.js';
 import { PlantClassifier } from '../plant-model/plant-classifier.js';
-import { measureFoliageAreas, samplePixels } from './foliage-mask.js';
+import { measureFoliageAreas } from './foliage-mask.js';
 import type { AnalysisRequest, ImageAnalyser, ImageAnalysis } from './image-analyser.js';
 import { computeImageFactors, hasNoFoliage } from './image-factors.js';
 import { isBoxTooSmall, isColourless, isTooDark } from './photo-quality.js';
+import { samplePixels } from './pixel-samples.js';
 
 @Injectable()
 export class FoliageAnalyser implements ImageAnalyser {
@@ -14,7 +15,7 @@ export class FoliageAnalyser implements ImageAnalyser {
     jpeg,
     photoSize,
     box,
-    hasColouredFoliage,
+    foliageType,
   }: AnalysisRequest): Promise<ImageAnalysis> {
     if (isBoxTooSmall(toPixelRegion(box, photoSize))) return { unscoredReason: 'box_too_small' };
 
@@ -25,8 +26,8 @@ export class FoliageAnalyser implements ImageAnalyser {
 
     const { discolorationMap, healthyProbability, nonPlantProbability } =
       await this.classifier.classifyImage(image);
-    const areas = measureFoliageAreas(samples, discolorationMap);
+    const areas = measureFoliageAreas(samples, discolorationMap, foliageType);
     if (hasNoFoliage(areas, nonPlantProbability)) return { unscoredReason: 'no_foliage' };
-    return computeImageFactors(areas, healthyProbability, hasColouredFoliage);
+    return computeImageFactors(areas, healthyProbability, foliageType);
   }
 }

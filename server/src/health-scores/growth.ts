@@ -8,7 +8,7 @@ import {
 
 export const UNCHANGED_GROWTH = 0.5;
 /** Below this share of the box, a green area is mostly noise and no basis for a ratio. */
-const MIN_GREEN_FRACTION = 0.005;
+const MIN_GREEN_FRACTION = 0.02;
 
 export interface GreenAreaSample {
   /** The green share of `box`. */

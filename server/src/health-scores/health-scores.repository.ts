@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Box, PhotoAlignment } from '../alignment/similarity-transform.js';
 import { Database, type Executor } from '../database/database.js';
 import { buildKeysetClauses, type PageRequest } from '../database/keyset.js';
@@ -17,12 +17,15 @@ import {
   plantPhotoBox,
   plantPhotos,
   plants,
+  zoneLocation,
   type Plant,
+  type PlantNeeds,
 } from '../database/schema/plants.js';
 import { species } from '../database/schema/species.js';
-import { zones, type Zone } from '../database/schema/zones.js';
+import { zones } from '../database/schema/zones.js';
 import type { TagKey } from '../plants/plant-photos.repository.js';
-import type { Tolerances } from './weather-stress.js';
+import type { Species } from '../species/species.dto.js';
+import type { Coordinates } from '../weather/climate-grid.js';
 
 /** A tag with everything that its score depends on. */
 export interface ScoringTag {
@@ -30,10 +33,10 @@ export interface ScoringTag {
   box: Box;
   alignment: PhotoAlignment | null;
   /** That of the photo's zone, which for a moved plant is where it stood at the time. */
-  location: Pick<Zone, 'lat' | 'lon'>;
+  location: Coordinates | null;
   status: Plant['status'];
-  tolerances: Tolerances;
-  colouredFoliage: boolean | null;
+  needs: PlantNeeds;
+  species: Species | null;
   score: HealthScore | null;
 }
 
@@ -50,6 +53,8 @@ const photoColumns = {
   localDate: photos.localDate,
   width: photos.width,
   height: photos.height,
+  brightness: photos.brightness,
+  isDateEstimated: photos.isDateEstimated,
   fileKey: photos.fileKey,
 };
 
@@ -69,18 +74,13 @@ export class HealthScoresRepository {
     executor: Executor,
     { userId, plantId, photoId }: TagKey,
   ): Promise<ScoringTag | undefined> {
-    const { frostHardy, waterNeed } = effectiveNeeds;
     const rows = await executor
       .select({
         ...tagColumns,
-        location: { lat: zones.lat, lon: zones.lon },
+        location: zoneLocation,
         status: plants.status,
-        tolerances: {
-          frostHardy,
-          waterNeed,
-          heatTolerance: sql<Tolerances['heatTolerance']>`${species.heatTolerance}`,
-        },
-        colouredFoliage: species.colouredFoliage,
+        needs: effectiveNeeds,
+        species,
       })
       .from(plantPhotos)
       .innerJoin(plants, eq(plants.id, plantPhotos.plantId))

@@ -11,9 +11,11 @@ import { JobRegistry } from '../jobs/job-registry.js';
 import { MediaStorage } from '../media-storage/media-storage.js';
 import { PhotosService } from '../photos/photos.service.js';
 import { PlantsService } from '../plants/plants.service.js';
+import { getFoliageType } from './foliage-mask.js';
 import { toHealthScoreDto, type HealthScoreDto, type ScoreRequest } from './health-scores.dto.js';
 import { HealthScoresRepository, type ScoringTag } from './health-scores.repository.js';
 import { ImageAnalyser, type ImageAnalysis } from './image-analyser.js';
+import { isDimNightPhoto } from './photo-quality.js';
 import { ScoreHistoryService } from './score-history.service.js';
 
 type ScoreOutcome = HealthScoreDto | UnscoredReason | 'photo_not_tagged';
@@ -90,15 +92,17 @@ export class HealthScoresService implements OnModuleInit {
     photo,
     box,
     status,
-    colouredFoliage,
+    location,
+    species,
   }: ScoringTag): Promise<ImageAnalysis> {
     if (status !== 'active') return { unscoredReason: 'plant_not_active' };
+    if (isDimNightPhoto(photo, location)) return { unscoredReason: 'photo_too_dark' };
     const jpeg = await this.storage.readFile(photo.fileKey);
     return this.analyser.analyseImage({
       jpeg,
       photoSize: photo,
       box,
-      hasColouredFoliage: colouredFoliage ?? false,
+      foliageType: getFoliageType(species),
     });
   }
 

@@ -1,12 +1,12 @@
 import type { Box, Size } from '../alignment/similarity-transform.js';
 import type { UnscoredReason } from '../database/schema/health-scores.js';
+import type { FoliageType } from './foliage-mask.js';
 
 export interface AnalysisRequest {
   jpeg: Buffer;
   photoSize: Size;
   box: Box;
-  /** Whether the species is grown for purple, bronze, gold or variegated leaves. */
-  hasColouredFoliage: boolean;
+  foliageType: FoliageType;
 }
 
 /** Each value is 0-1. */

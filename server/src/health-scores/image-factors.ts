@@ -1,11 +1,15 @@
-import type { FoliageAreas } from './foliage-mask.js';
+import type { FoliageAreas, FoliageType } from './foliage-mask.js';
 import type { ImageFactors } from './image-analyser.js';
 import { evaluateRamp, type RampRange } from './linear-ramp.js';
 
+/** How much a yellow leaf counts, where a brown one counts 1. */
 const YELLOW_SEVERITY = 0.6;
+/** Added to the measured leaf area, so that a few brown pixels beside a flower decide nothing. */
 const PRIOR_HEALTHY_AREA = 0.03;
-const DISCOLOURED_SHARE_RAMP: RampRange = [0.65, 0.08];
-const MIN_FOLIAGE_AREA = 0.01;
+// Both ramps read the discoloured share of the foliage.
+const COLOUR_RAMP: RampRange = [0.65, 0.03];
+const LIVING_LEAVES_RAMP: RampRange = [0.55, 0.25];
+const MIN_FOLIAGE_AREA = 0.03;
 const MIN_NON_PLANT_PROBABILITY = 0.7;
 
 export function hasNoFoliage(
@@ -20,12 +24,15 @@ export function hasNoFoliage(
 export function computeImageFactors(
   { green, purple, yellow, brown }: FoliageAreas,
   healthyProbability: number,
-  hasColouredFoliage: boolean,
+  foliageType: FoliageType,
 ): ImageFactors {
-  const discolouredArea = brown + (hasColouredFoliage ? 0 : YELLOW_SEVERITY * yellow);
-  const colour = evaluateRamp(
-    discolouredArea / (green + purple + yellow + brown + PRIOR_HEALTHY_AREA),
-    DISCOLOURED_SHARE_RAMP,
-  );
-  return { colour, leafCondition: healthyProbability * colour, greenFraction: green };
+  const leafArea = green + purple + yellow + brown + PRIOR_HEALTHY_AREA;
+  const yellowSeverity = foliageType === 'coloured' ? 0 : YELLOW_SEVERITY;
+  const discolouredShare = (brown + yellowSeverity * yellow) / leafArea;
+  return {
+    colour: evaluateRamp(discolouredShare, COLOUR_RAMP),
+    // The model knows diseases of living leaves, and may find none on a dead plant.
+    leafCondition: healthyProbability * evaluateRamp(discolouredShare, LIVING_LEAVES_RAMP),
+    greenFraction: green,
+  };
 }

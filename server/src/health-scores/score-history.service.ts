@@ -136,17 +136,12 @@ export class ScoreHistoryService implements OnModuleInit {
     });
   }
 
-  private computeWeatherFactor({
-    photo,
-    location: { lat, lon },
-    tolerances,
-  }: ScoringTag): WeatherFactor {
+  private computeWeatherFactor({ photo, location, needs, species }: ScoringTag): WeatherFactor {
     const firstDate = addDays(photo.localDate, -WEATHER_DAY_COUNT);
     const days =
-      lat !== null &&
-      lon !== null &&
-      this.weatherService.getTypicalDays({ lat, lon }, firstDate, WEATHER_DAY_COUNT);
+      location && this.weatherService.getTypicalDays(location, firstDate, WEATHER_DAY_COUNT);
     if (!days) return { weatherStress: 0, weatherDate: null };
+    const tolerances = { ...needs, heatTolerance: species?.heatTolerance ?? null };
     return { weatherStress: computeWeatherStress(days, tolerances), weatherDate: photo.localDate };
   }
 }

@@ -5,19 +5,16 @@ import type { PlantSummary } from './plants.repository.js';
 import { getScoreBand } from './score-band.js';
 
 export function toPlantDetailDto(summary: PlantSummary): PlantDetailDto {
-  const { plant, zone, species, latestPhoto, latestBox } = summary;
+  const { plant, needs, latestScore, latestPhoto, latestBox, ...otherFields } = summary;
   const { lightNeed, waterNeed, frostHardy } = plant;
   return {
     ...plant,
-    ...summary.needs,
-    createdAt: plant.createdAt.toISOString(),
-    zoneName: zone.name,
-    location: zone.lat === null || zone.lon === null ? null : { lat: zone.lat, lon: zone.lon },
-    species,
+    ...needs,
+    ...otherFields,
     overrides: { lightNeed, waterNeed, frostHardy },
-    latestScore: toScoreSummary(summary.latestScore),
+    latestScore: toScoreSummary(latestScore),
     latestPhoto: latestPhoto && latestBox && { ...latestPhoto, box: latestBox },
-    openAlertCount: summary.openAlertCount,
+    createdAt: plant.createdAt.toISOString(),
   };
 }
 

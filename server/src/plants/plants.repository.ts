@@ -10,18 +10,22 @@ import {
   plantPhotoBox,
   plantPhotos,
   plants,
+  zoneLocation,
   type Plant,
+  type PlantNeeds,
 } from '../database/schema/plants.js';
 import { species } from '../database/schema/species.js';
 import { zones, type Zone } from '../database/schema/zones.js';
 import type { Box } from '../http/field-schemas.js';
 import type { Species } from '../species/species.dto.js';
+import type { Coordinates } from '../weather/climate-grid.js';
 
 export interface PlantSummary {
   plant: Plant;
-  zone: Pick<Zone, 'name' | 'lat' | 'lon'>;
+  zoneName: string;
+  location: Coordinates | null;
   species: Species | null;
-  needs: Pick<Plant, keyof typeof effectiveNeeds>;
+  needs: PlantNeeds;
   latestScore: number | null;
   latestPhoto: Pick<Photo, 'id' | 'width' | 'height'> | null;
   latestBox: Box | null;
@@ -95,7 +99,8 @@ export class PlantsRepository {
     return this.database
       .select({
         plant: plants,
-        zone: { name: zones.name, lat: zones.lat, lon: zones.lon },
+        zoneName: zones.name,
+        location: zoneLocation,
         species,
         needs: effectiveNeeds,
         latestScore: latestScore.score,

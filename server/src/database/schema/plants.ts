@@ -95,5 +95,10 @@ export const effectiveNeeds = {
   frostHardy: sql<Plant['frostHardy']>`coalesce(${plants.frostHardy}, ${species.frostHardy})`,
 };
 
+/** Selects a zone's location, or null. */
+export const zoneLocation = sql<{ lat: number; lon: number } | null>`case
+  when ${zones.lat} is not null then json_build_object('lat', ${zones.lat}, 'lon', ${zones.lon}) end`;
+
+export type PlantNeeds = Pick<Plant, 'lightNeed' | 'waterNeed' | 'frostHardy'>;
 export type Plant = typeof plants.$inferSelect;
 export type PlantPhoto = typeof plantPhotos.$inferSelect;
