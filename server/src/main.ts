@@ -5,6 +5,7 @@ import { parseAppConfig } from './config/app-config.js';
 import { exitWithError } from './config/startup-error.js';
 import { APP_OPTIONS, configureApp } from './configure-app.js';
 import { migrateDatabase } from './database/migrate-database.js';
+import { runServer } from './run-server.js';
 
 async function main(): Promise<void> {
   const config = parseAppConfig(process.env);
@@ -14,8 +15,7 @@ async function main(): Promise<void> {
     APP_OPTIONS,
   );
   configureApp(app);
-  app.enableShutdownHooks();
-  await app.listen(config.port);
+  await runServer(app);
 }
 
 main().catch(exitWithError);

@@ -4,6 +4,7 @@ import { Clock } from '../clock/clock.js';
 import { addMilliseconds, MINUTE_MS } from '../clock/durations.js';
 import { ApiError } from '../http/api-error.js';
 import { Mailer } from '../mail/mailer.js';
+import { getClientNetwork } from '../rate-limits/client-network.js';
 import { RateLimiter, type RateLimit } from '../rate-limits/rate-limiter.js';
 import type { Identity } from '../users/users.service.js';
 import type { Authenticator, Credentials } from './authenticator.js';
@@ -28,7 +29,7 @@ export class SignInCodesService implements Authenticator {
 
   /** Behaves the same whether or not `email` has an account. */
   async sendCode(email: string, clientAddress: string): Promise<void> {
-    await this.rateLimiter.consumeRequest(CODES_PER_CLIENT, clientAddress);
+    await this.rateLimiter.consumeRequest(CODES_PER_CLIENT, getClientNetwork(clientAddress));
     await this.rateLimiter.consumeRequest(CODES_PER_ADDRESS, email);
     const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
     await this.repository.replaceCode({
@@ -55,7 +56,7 @@ export class SignInCodesService implements Authenticator {
         'email and code are required',
       );
     }
-    await this.rateLimiter.consumeRequest(ATTEMPTS_PER_CLIENT, clientAddress);
+    await this.rateLimiter.consumeRequest(ATTEMPTS_PER_CLIENT, getClientNetwork(clientAddress));
     const emailHash = hash('sha256', email);
     const stored = await this.repository.countAttempt(emailHash);
     if (

@@ -7,6 +7,9 @@ const BUNDLED_MODEL_DIRECTORY = fileURLToPath(new URL('../../models', import.met
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  // Each of the three job pools keeps one connection for notifications.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(20),
+  HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
@@ -42,6 +45,9 @@ export type StorageConfig = { kind: 'directory'; directory: string } | S3Storage
 /** Validated settings. An abstract class, so that it is also an injection token. */
 export abstract class AppConfig {
   abstract readonly databaseUrl: string;
+  abstract readonly databasePoolSize: number;
+  /** Undefined listens on every interface. */
+  abstract readonly host: string | undefined;
   abstract readonly port: number;
   abstract readonly smtpUrl: string;
   abstract readonly mailFrom: string;
@@ -55,10 +61,12 @@ export abstract class AppConfig {
 }
 
 function parseStorageConfig(environment: Environment): StorageConfig {
-  if (!environment.S3_BUCKET) {
-    const settings = parseSettings(directorySettingsSchema, environment);
-    return { kind: 'directory', directory: settings.MEDIA_DIRECTORY };
-  }
+  if (environment.S3_BUCKET) return parseS3Config(environment);
+  const settings = parseSettings(directorySettingsSchema, environment);
+  return { kind: 'directory', directory: settings.MEDIA_DIRECTORY };
+}
+
+export function parseS3Config(environment: Environment): S3StorageConfig {
   const settings = parseSettings(s3SettingsSchema, environment);
   return {
     kind: 's3',
@@ -74,6 +82,8 @@ export function parseAppConfig(environment: Environment): AppConfig {
   const settings = parseSettings(settingsSchema, environment);
   return {
     databaseUrl: settings.DATABASE_URL,
+    databasePoolSize: settings.DATABASE_POOL_SIZE,
+    host: settings.HOST,
     port: settings.PORT,
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,

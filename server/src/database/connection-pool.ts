@@ -1,19 +1,17 @@
 import { Injectable, Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
+import pTimeout from 'p-timeout';
 import { SECOND_MS } from '../clock/durations.js';
 import { AppConfig } from '../config/app-config.js';
+import { createClientConfig } from './with-connection.js';
 
-const MAX_CONNECTION_COUNT = 20;
-const CONNECTION_TIMEOUT_MS = 15 * SECOND_MS;
+/** An aborted job may still hold a connection. PostgreSQL rolls its transaction back at exit. */
+const CLOSE_TIMEOUT_MS = 2 * SECOND_MS;
 
 @Injectable()
 export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
   constructor(config: AppConfig) {
-    super({
-      connectionString: config.databaseUrl,
-      max: MAX_CONNECTION_COUNT,
-      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    });
+    super({ ...createClientConfig(config.databaseUrl), max: config.databasePoolSize });
     // A database restart emits `error` on every connection; without listeners the process exits.
     const logger = new Logger(ConnectionPool.name);
     this.on('error', (error) => logger.warn(error));
@@ -21,6 +19,6 @@ export class ConnectionPool extends pg.Pool implements OnApplicationShutdown {
   }
 
   async onApplicationShutdown(): Promise<void> {
-    await this.end();
+    await pTimeout(this.end(), { milliseconds: CLOSE_TIMEOUT_MS, message: false });
   }
 }

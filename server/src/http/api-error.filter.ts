@@ -7,15 +7,17 @@ import {
   type ExceptionFilter,
 } from '@nestjs/common';
 import type { Response } from 'express';
-import pg from 'pg';
 import { z } from 'zod';
+import { isForeignKeyViolation, isTransientDatabaseError } from '../database/database-errors.js';
 import { RateLimitError } from '../rate-limits/rate-limiter.js';
-import { ApiError, type ApiErrorBody } from './api-error.js';
+import { ApiError, UnavailableError, type ApiErrorBody } from './api-error.js';
 
-const FOREIGN_KEY_VIOLATION = '23503';
-
-/** Express middleware, such as the body parser, throws client errors of this shape. */
-const middlewareErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+/** Express's body parsers throw client errors of this shape. */
+const parserErrorSchema = z.object({
+  expose: z.literal(true),
+  status: z.enum(HttpStatus),
+  message: z.string(),
+});
 
 @Catch()
 export class ApiErrorFilter implements ExceptionFilter {
@@ -23,6 +25,9 @@ export class ApiErrorFilter implements ExceptionFilter {
 
   catch(error: unknown, host: ArgumentsHost): void {
     const response = host.switchToHttp().getResponse<Response>();
+    // A phone that loses its connection during an upload is not a server fault.
+    if (response.req.readableAborted) return;
+
     const body = toErrorBody(error);
     if (body.statusCode >= 500) this.logger.error(error);
     if (response.headersSent) {
@@ -45,19 +50,12 @@ function toErrorBody(error: unknown): ApiErrorBody {
       'a referenced record was deleted during the request',
     );
   }
-  const { data: middlewareError } = middlewareErrorSchema.safeParse(error);
-  if (middlewareError) return createErrorBody(middlewareError.status, middlewareError.message);
+  if (isTransientDatabaseError(error)) return toErrorBody(new UnavailableError('database', error));
+  const { data: parserError } = parserErrorSchema.safeParse(error);
+  if (parserError) return createErrorBody(parserError.status, parserError.message);
   return createErrorBody(HttpStatus.INTERNAL_SERVER_ERROR, 'unexpected server error');
 }
 
 function createErrorBody(statusCode: number, message: string): ApiErrorBody {
   return { statusCode, code: HttpStatus[statusCode].toLowerCase(), message };
-}
-
-function isForeignKeyViolation(error: unknown): boolean {
-  return (
-    error instanceof Error &&
-    error.cause instanceof pg.DatabaseError &&
-    error.cause.code === FOREIGN_KEY_VIOLATION
-  );
 }

@@ -19,6 +19,19 @@ export class ApiError extends HttpException {
   }
 }
 
+export type Dependency = 'database' | 'storage' | 'mail' | 'ffmpeg';
+
+export class UnavailableError extends ApiError {
+  constructor(dependency: Dependency, cause: unknown) {
+    super(
+      HttpStatus.SERVICE_UNAVAILABLE,
+      `${dependency}_unavailable`,
+      `${dependency} is unavailable`,
+      cause,
+    );
+  }
+}
+
 /** Also the answer for another user's record, so that a response does not reveal its existence. */
 export class NotFoundError extends ApiError {
   constructor(resourceName: string, id: string) {

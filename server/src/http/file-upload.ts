@@ -3,8 +3,7 @@ import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiConsumes } from '@nestjs/swagger';
 import { z } from 'zod';
 import { ApiError } from './api-error.js';
-
-export const MAX_UPLOAD_BYTES = 20 * 1024 * 1024;
+import { MAX_UPLOAD_BYTES, UploadAdmissionInterceptor } from './upload-admission.interceptor.js';
 
 /** Documents the `file` part, which multer removes from the body before validation. */
 export const filePartSchema = z.string().meta({ format: 'binary' }).optional();
@@ -14,6 +13,7 @@ export function FileUpload(): MethodDecorator {
   return applyDecorators(
     ApiConsumes('multipart/form-data'),
     UseInterceptors(
+      UploadAdmissionInterceptor,
       FileInterceptor('file', {
         limits: { fileSize: MAX_UPLOAD_BYTES, fields: 16, fieldSize: 1024 },
       }),
@@ -25,9 +25,8 @@ export function FileUpload(): MethodDecorator {
 export function UploadedBytes(): ParameterDecorator {
   return UploadedFile({
     transform(file: Express.Multer.File | undefined): Buffer {
-      if (!file)
-        throw new ApiError(HttpStatus.BAD_REQUEST, 'validation_failed', 'file is required');
-      return file.buffer;
+      if (file) return file.buffer;
+      throw new ApiError(HttpStatus.BAD_REQUEST, 'validation_failed', 'file is required');
     },
   });
 }

@@ -2,7 +2,7 @@ import type { LoggerService } from '@nestjs/common';
 import type { IncomingMessage, ServerResponse } from 'node:http';
 import { pino, type Level, type Logger } from 'pino';
 import { pinoHttp, type HttpLogger } from 'pino-http';
-import { serializeError } from './serialize-error.js';
+import { redactText, serializeError } from './serialize-error.js';
 
 /** Writes Nest's log calls and one line a request as JSON. */
 export class JsonLogger implements LoggerService {
@@ -41,6 +41,6 @@ export class JsonLogger implements LoggerService {
     // Nest passes the logger's context as the last parameter.
     const context = parameters.at(-1);
     if (message instanceof Error) this.logger[level]({ context, err: message }, message.name);
-    else this.logger[level]({ context }, String(message));
+    else this.logger[level]({ context }, redactText(String(message)));
   }
 }

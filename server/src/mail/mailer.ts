@@ -1,7 +1,12 @@
-import { HttpStatus, Injectable } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { createTransport, type Transporter } from 'nodemailer';
+import pTimeout from 'p-timeout';
+import { SECOND_MS } from '../clock/durations.js';
 import { AppConfig } from '../config/app-config.js';
-import { ApiError } from '../http/api-error.js';
+import { UnavailableError } from '../http/api-error.js';
+
+/** A user waits for the result, and nodemailer's own timeouts are minutes long. */
+const SEND_TIMEOUT_MS = 20 * SECOND_MS;
 
 export interface MailMessage {
   to: string;
@@ -24,14 +29,9 @@ export class SmtpMailer extends Mailer {
 
   async sendMail(message: MailMessage): Promise<void> {
     try {
-      await this.transporter.sendMail(message);
+      await pTimeout(this.transporter.sendMail(message), { milliseconds: SEND_TIMEOUT_MS });
     } catch (cause) {
-      throw new ApiError(
-        HttpStatus.SERVICE_UNAVAILABLE,
-        'mail_unavailable',
-        'the SMTP server did not accept the message',
-        cause,
-      );
+      throw new UnavailableError('mail', cause);
     }
   }
 }

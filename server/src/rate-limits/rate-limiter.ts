@@ -6,7 +6,7 @@ import { HOUR_MS, SECOND_MS } from '../clock/durations.js';
 import { ConnectionPool } from '../database/connection-pool.js';
 import { Database, type Executor } from '../database/database.js';
 import { rateLimits } from '../database/schema/rate-limits.js';
-import { ApiError } from '../http/api-error.js';
+import { ApiError, UnavailableError } from '../http/api-error.js';
 
 export interface RateLimit {
   name: string;
@@ -38,7 +38,7 @@ export class RateLimiter {
     try {
       await this.createStore(limit.maxPerHour).consume(`${hash('sha256', subject)}:${limit.name}`);
     } catch (rejection) {
-      if (!(rejection instanceof RateLimiterRes)) throw rejection;
+      if (!(rejection instanceof RateLimiterRes)) throw new UnavailableError('database', rejection);
       throw new RateLimitError(limit, Math.ceil(rejection.msBeforeNext / SECOND_MS));
     }
   }

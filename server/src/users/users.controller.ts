@@ -27,6 +27,6 @@ export class UsersController {
   @Delete()
   @EmptyResponse()
   deleteCurrentUser(@CurrentUser() user: User): Promise<void> {
-    return this.usersService.deleteUser(user.id);
+    return this.usersService.deleteUser(user);
   }
 }

@@ -34,10 +34,11 @@ export class UsersService {
   }
 
   /** Every table cascades from `users`. */
-  async deleteUser(userId: string): Promise<void> {
+  async deleteUser({ id: userId, email }: User): Promise<void> {
     await this.database.transaction(async (transaction) => {
       await this.repository.deleteUser(transaction, userId);
       await this.rateLimiter.deleteCounters(transaction, userId);
+      await this.rateLimiter.deleteCounters(transaction, email);
       await this.jobQueue.removeUserJobs(transaction, userId);
       await this.mediaFiles.enqueueFileDeletion(transaction);
     });

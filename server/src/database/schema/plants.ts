@@ -45,7 +45,7 @@ export const plants = pgTable(
   },
   (table) => [
     index('plants_zone_index').on(table.zoneId, table.createdAt, table.id),
-    index('plants_user_index').on(table.userId),
+    index('plants_user_index').on(table.userId, table.id),
   ],
 );
 
