@@ -32,7 +32,7 @@ function createPot(name: SpeciesName, position: GroundPoint, potColour: string):
 }
 
 const backyard: SceneLayout = {
-  camera: { height: 2.5, pitchDeg: 11, facingDeg: 325, focalLength: 0.85 },
+  camera: { height: 2.5, pitchDeg: 11, facingDeg: 310, focalLength: 0.85, gamma: 1.8 },
   surfaces: [
     { kind: 'bed', footprint: [-6.4, 11.2, 0.2, 13.4], colour: SOIL },
     { kind: 'paving', footprint: [0.8, 10.8, 7, 13], colour: '#dccdb2' },
@@ -46,7 +46,8 @@ const backyard: SceneLayout = {
   ],
   houses: [
     { ...COTTAGE, footprint: [1, 13, 7, 17.5] },
-    { ...SHADING_HOUSE, footprint: [-10, -1, -3.2, 3.8] },
+    { ...SHADING_HOUSE, wallHeight: 8, footprint: [-11, -1, -5.6, 8] },
+    { ...SHADING_HOUSE, wallHeight: 8, footprint: [-4.9, -6, 6, -0.3] },
   ],
   plantings: [
     ...createPlantings('apple', [-3.7, 10.2]),

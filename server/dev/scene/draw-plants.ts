@@ -60,7 +60,7 @@ export function drawPlant(
   ];
   const [width, height] = [size.width * scale, size.height * scale];
   const isShaded = view.isShaded([...position, base[2] + size.height / 2], structureOccluders);
-  const style = isShaded ? `filter: brightness(${1 - view.shadowOpacity * 0.8})` : '';
+  const style = isShaded ? `filter: brightness(${1 - view.shadowOpacity})` : '';
   return {
     distance: position[1],
     svg: `<g transform="translate(${x} ${y}) scale(${scale})" style="${style}">${parts.join('')}</g>`,

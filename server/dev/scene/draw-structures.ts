@@ -20,7 +20,7 @@ class Wall {
     const [normalX, normalY] = [(to[1] - from[1]) / this.length, (from[0] - to[0]) / this.length];
     const cameraSide = -Math.sign(normalX * from[0] + normalY * from[1]);
     const incidence = cameraSide * (normalX * view.sun[0] + normalY * view.sun[1]);
-    this.light = view.shadowOpacity * (incidence > 0 ? incidence * 0.3 : -0.5);
+    this.light = view.shadowOpacity * (incidence > 0 ? incidence * 0.3 : -0.7);
   }
 
   getVertex(distance: number, z: number): Vector {

@@ -36,7 +36,7 @@ export interface Planting {
 export interface SceneLayout {
   /**
    * `pitchDeg` is below the horizontal and `focalLength` in long edges of the photo. `facingDeg` is
-   * clockwise from the nearer pole, so that a layout gets the same light in both hemispheres.
+   * a compass bearing, mirrored in the south so that a layout gets the same light there.
    * A `gamma` below the default deepens shadows.
    */
   camera: {

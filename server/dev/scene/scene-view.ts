@@ -31,8 +31,8 @@ export class SceneView {
   ) {
     const position = getPosition(takenAt, location.lat, location.lon);
     const isSouthern = location.lat < 0;
-    const bearing =
-      (position.azimuth - camera.facingDeg - (isSouthern ? 180 : 0)) * RADIANS_PER_DEGREE;
+    const azimuthDeg = isSouthern ? 180 - position.azimuth : position.azimuth;
+    const bearing = (azimuthDeg - camera.facingDeg) * RADIANS_PER_DEGREE;
     const altitude = position.altitude * RADIANS_PER_DEGREE;
     const level = Math.cos(altitude);
     this.sun = [Math.sin(bearing) * level, Math.cos(bearing) * level, Math.sin(altitude)];

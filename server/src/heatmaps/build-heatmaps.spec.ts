@@ -1,6 +1,8 @@
 import { range } from 'es-toolkit';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { measureHeatmapAccuracy } from '../../test/support/heatmap-accuracy.js';
+import { SYNTHETIC_YARDS } from '../../test/support/synthetic-yards.js';
 import { IDENTITY_TRANSFORM } from '../alignment/similarity-transform.js';
 import buildHeatmaps from './build-heatmaps.worker.js';
 
@@ -22,6 +24,20 @@ function createPhoto(day, { translateX = 0, ...fields } = {}) {
 }
 
 describe('buildHeatmaps', () => {
+  it.each(['fenced', 'houseToTheSouth', 'betweenHouses'])(
+    'puts at least 41 of the 48 cells of the yard %s in the true category',
+    async (name) => {
+      const day = { takenAt: new Date('2026-07-15T00:20:00Z'), location: { lat: 45, lon: 0 } };
+
+      const { correctCellCount } = await measureHeatmapAccuracy({
+        layout: SYNTHETIC_YARDS[name],
+        ...day,
+      });
+
+      expect(correctCellCount).toBeGreaterThanOrEqual(41);
+    },
+  );
+
   it("does not take a camera's watermark for sunlight", () => {
     const luma = Uint8Array.from(range(GRID_LENGTH), (index) =>
       index < 48 * 3 && index % 48 < 10 ? 255 : 100,

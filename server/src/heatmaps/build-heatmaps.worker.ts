@@ -17,7 +17,8 @@ import {
   type Location,
 } from './daylight.js';
 import { hasAdequateCoverage, isOneTimeOfDay, type HourCoverage } from './hour-coverage.js';
-import { estimateLitFractions, type LightSample } from './lit-fractions.js';
+import type { LightSample } from './light-levels.js';
+import { estimateLitFractions } from './lit-fractions.js';
 import { isInsidePhoto, projectFractions } from './photo-projection.js';
 import {
   listCoveredHours,

@@ -1,4 +1,4 @@
-import { mean, median, minBy } from 'es-toolkit';
+import { maxBy, mean, median, minBy } from 'es-toolkit';
 
 // NaN marks a point that a sample does not show. These skip it, and give NaN when nothing is left.
 
@@ -12,4 +12,8 @@ export function getFiniteMedian(values: number[]): number {
 
 export function getFiniteMinimum(values: number[]): number {
   return minBy(values.filter(Number.isFinite), (value) => value) ?? NaN;
+}
+
+export function getFiniteMaximum(values: number[]): number {
+  return maxBy(values.filter(Number.isFinite), (value) => value) ?? NaN;
 }

@@ -32,7 +32,8 @@ describe('estimateLitFractions', () => {
 
   it('tells dark soil in the sun from pale paving in the shade', () => {
     const options = { surfaces: [20, 20, 50, 50, 50, 50, 120, 120] };
-    const samples = [createSample(6, '........', options), ...createMovingShadow(() => options)];
+    const dawn = { ...createSample(6, '........', options), sunAltitudeDeg: 2 };
+    const samples = [dawn, ...createMovingShadow(() => options)];
 
     expect(estimateFirstRow(samples)).toEqual([0.6, 0.6, 0.6, 0.6, 0.4, 0.4, 0, 0]);
   });

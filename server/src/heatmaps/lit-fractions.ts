@@ -5,33 +5,21 @@ import { getFiniteMean } from './finite-statistics.js';
 import {
   getContrast,
   getLitThreshold,
-  measureLightLevels,
+  correctSample,
+  type CorrectedSample,
+  type LightSample,
   type LightLevels,
 } from './light-levels.js';
-import { estimateSurface, getZoneMedian, subtractSurface } from './surface-brightness.js';
+import { estimateSurface, getZoneMedian } from './surface-brightness.js';
 
 /** Wet paving and a changing sky reach about 1.4 on overcast days; sun reaches 2 or more. */
 const MIN_SHADOW_CONTRAST = 1.5;
-/** A lower sun gives glare and a colour cast rather than measurable shadows. */
-const MIN_SHADOW_ALTITUDE_DEG = 8;
 /** A lower sun is behind the skyline of almost every garden. */
 const MIN_SUNLIT_ALTITUDE_DEG = 3;
 const MOSTLY_LIT_FRACTION = 0.5;
 const SAME_TIME_OF_DAY_HOURS = 0.5;
 /** The surface fit takes quadratic time, so it uses this many samples at most. */
 const MAX_SURFACE_SAMPLE_COUNT = 24;
-
-export interface LightSample {
-  localHour: number;
-  sunAltitudeDeg: number;
-  /** By measurement point; NaN where the sample does not show the point. */
-  logBrightness: number[];
-}
-
-interface CorrectedSample extends LightSample {
-  light: number[];
-  levels: LightLevels;
-}
 
 /** By measurement point: 1 when lit, 0 when shaded and NaN when not shown. */
 type LitMask = number[];
@@ -41,7 +29,9 @@ export function estimateLitFractions(unorderedSamples: LightSample[]): {
   litFractions: number[];
   hasMovingShadows: boolean;
 } {
-  const samples = correctSamples(sortBy(unorderedSamples, ['localHour']));
+  const orderedSamples = sortBy(unorderedSamples, ['localHour']);
+  const surface = estimateSurface(selectAcrossHours(orderedSamples));
+  const samples = orderedSamples.map((sample) => correctSample(sample, surface));
   const shadowedSamples = samples.filter(showsShadows);
   const hasMovingShadows = shadowedSamples.some(
     ({ levels }) => getContrast(levels) >= MIN_SHADOW_CONTRAST,
@@ -56,14 +46,6 @@ export function estimateLitFractions(unorderedSamples: LightSample[]): {
   return { litFractions: averageByHour(samples, masks), hasMovingShadows };
 }
 
-function correctSamples(samples: LightSample[]): CorrectedSample[] {
-  const surface = estimateSurface(selectAcrossHours(samples).map((sample) => sample.logBrightness));
-  return samples.map((sample) => {
-    const light = subtractSurface(sample.logBrightness, surface);
-    return { ...sample, light, levels: measureLightLevels(light) };
-  });
-}
-
 /** Takes one sample from each hour in turn. */
 function selectAcrossHours(samples: LightSample[]): LightSample[] {
   const hours = groupByHour(samples);
@@ -73,7 +55,7 @@ function selectAcrossHours(samples: LightSample[]): LightSample[] {
 }
 
 function showsShadows(sample: CorrectedSample): boolean {
-  return sample.sunAltitudeDeg >= MIN_SHADOW_ALTITUDE_DEG && getContrast(sample.levels) > 1;
+  return getContrast(sample.levels) > 1;
 }
 
 /**
@@ -101,7 +83,7 @@ function inferMask(sample: CorrectedSample, shadowedSamples: CorrectedSample[]):
 }
 
 function createUncorrectedMasks(samples: LightSample[]): LitMask[] {
-  const zoneMedian = getZoneMedian(samples.map((sample) => sample.logBrightness));
+  const zoneMedian = getZoneMedian(samples);
   return samples.map((sample) =>
     createMask(sample.logBrightness, { shade: zoneMedian, sun: zoneMedian }),
   );

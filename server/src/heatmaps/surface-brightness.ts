@@ -1,7 +1,12 @@
 import { sortBy, sumBy } from 'es-toolkit';
 import { ADJACENT_POINT_PAIRS, MEASUREMENT_POINTS } from './brightness-grid.js';
-import { getFiniteMean, getFiniteMedian, getFiniteMinimum } from './finite-statistics.js';
-import { measureLightLevels } from './light-levels.js';
+import {
+  getFiniteMaximum,
+  getFiniteMean,
+  getFiniteMedian,
+  getFiniteMinimum,
+} from './finite-statistics.js';
+import { correctSample, type LightSample } from './light-levels.js';
 
 const ITERATION_COUNT = 3;
 /** Decides between always lit and never lit for a point that fits both equally well. */
@@ -13,17 +18,11 @@ const ZONE_MEDIAN_WEIGHT = 0.02;
 const ROUGHNESS_WEIGHT = 0.5;
 
 /**
- * Estimates each point's log brightness in shade: its surface colour. `samples` holds log
- * brightness by sample and point, with NaN where a sample does not show the point. The fit finds
- * only a local optimum, so it is run from three starts.
+ * Estimates each point's log brightness in shade: its surface colour. The fit finds only a local
+ * optimum, so it is run from several starts.
  */
-export function estimateSurface(samples: number[][]): number[] {
-  const smoothestSample = sortBy(samples, [getRoughness])[0];
-  const exposures = samples.map(getFiniteMedian);
-  const typicalValues = MEASUREMENT_POINTS.map((_, point) =>
-    getFiniteMedian(samples.map((sample, index) => sample[point] - exposures[index])),
-  );
-  const fits = [smoothestSample, typicalValues, getDarkestValues(samples)].map((start) => {
+export function estimateSurface(samples: LightSample[]): number[] {
+  const fits = listStartingSurfaces(samples).map((start) => {
     const surface = fitSurface(samples, start);
     return {
       surface,
@@ -34,24 +33,39 @@ export function estimateSurface(samples: number[][]): number[] {
 }
 
 /** The median, over the points, of each point's darkest log brightness: the zone's shade level. */
-export function getZoneMedian(samples: number[][]): number {
-  return getFiniteMedian(getDarkestValues(samples));
+export function getZoneMedian(samples: LightSample[]): number {
+  return getFiniteMedian(
+    MEASUREMENT_POINTS.map((_, point) =>
+      getFiniteMinimum(samples.map((sample) => sample.logBrightness[point])),
+    ),
+  );
 }
 
-export function subtractSurface(sample: number[], surface: number[]): number[] {
-  return sample.map((value, point) => value - surface[point]);
+/** The sample with fewest edges, and each point at its darkest, typical and brightest. */
+function listStartingSurfaces(samples: LightSample[]): number[][] {
+  const images = samples.map((sample) => sample.logBrightness);
+  const exposures = images.map(getFiniteMedian);
+  const valuesByPoint = MEASUREMENT_POINTS.map((_, point) =>
+    images.map((image, index) => image[point] - exposures[index]),
+  );
+  return [
+    sortBy(images, [getRoughness])[0],
+    valuesByPoint.map(getFiniteMinimum),
+    valuesByPoint.map(getFiniteMedian),
+    valuesByPoint.map(getFiniteMaximum),
+  ];
 }
 
 /** Alternates between the samples' light levels and the surface that explains them best. */
-function fitSurface(samples: number[][], start: number[]): number[] {
+function fitSurface(samples: LightSample[], start: number[]): number[] {
   let surface = start;
   for (let iteration = 0; iteration < ITERATION_COUNT; iteration++) {
-    const levels = samples.map((sample) => measureLightLevels(subtractSurface(sample, surface)));
+    const levels = samples.map((sample) => correctSample(sample, surface).levels);
     const zoneMedian = getFiniteMedian(surface);
     surface = surface.map((_, point) => {
       const readings = samples.map((sample, index) => ({
-        ifShaded: sample[point] - levels[index].shade,
-        ifLit: sample[point] - levels[index].sun,
+        ifShaded: sample.logBrightness[point] - levels[index].shade,
+        ifLit: sample.logBrightness[point] - levels[index].sun,
       }));
       return fitPoint(
         readings.filter((reading) => Number.isFinite(reading.ifShaded)),
@@ -76,19 +90,13 @@ function fitPoint(readings: { ifShaded: number; ifLit: number }[], zoneMedian: n
   return candidates[errors.indexOf(Math.min(...errors))];
 }
 
-function getFitError(samples: number[][], surface: number[]): number {
+function getFitError(samples: LightSample[], surface: number[]): number {
   const errors = samples.flatMap((sample) => {
-    const light = subtractSurface(sample, surface);
-    const { shade, sun } = measureLightLevels(light);
+    const { light, levels } = correctSample(sample, surface);
+    const { shade, sun } = levels;
     return light.map((value) => Math.min(Math.abs(value - shade), Math.abs(value - sun)));
   });
   return getFiniteMean(errors);
-}
-
-function getDarkestValues(samples: number[][]): number[] {
-  return MEASUREMENT_POINTS.map((_, point) =>
-    getFiniteMinimum(samples.map((sample) => sample[point])),
-  );
 }
 
 function getRoughness(values: number[]): number {

@@ -4,6 +4,7 @@ import { beforeAll, describe, expect, it } from 'vitest';
 import { createRandom } from '../../dev/scene/svg.js';
 import { AlignmentService } from '../../src/alignment/alignment.service.js';
 import { composeTransforms, IDENTITY_TRANSFORM } from '../../src/alignment/similarity-transform.js';
+import { applyCameraOffset } from '../support/handheld-photo.js';
 import { measureMisalignment } from '../support/misalignment.js';
 import { readPhotoSeries } from '../support/photo-series.js';
 import { runDueJobs } from '../support/run-jobs.js';
@@ -16,17 +17,12 @@ const HEIGHT = 720;
 const server = useTestServer();
 
 /** Moves the picture within its frame, and keeps its capture time. */
-function applyOffset(file, { scale, rotationDeg, translateX, translateY }) {
-  const center = `${WIDTH / 2 + translateX * WIDTH} ${HEIGHT / 2 + translateY * WIDTH}`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
-    <rect width="100%" height="100%"/>
-    <image x="${-WIDTH / 2}" y="${-HEIGHT / 2}" width="${WIDTH}" height="${HEIGHT}"
-      transform="translate(${center}) rotate(${rotationDeg}) scale(${scale})"
-      href="data:image/jpeg;base64,${file.toString('base64')}"/></svg>`;
-  return sharp(file)
-    .composite([{ input: Buffer.from(svg) }])
-    .keepExif()
+async function applyOffset(file, offset) {
+  const offsetInFractions = { ...offset, translateY: (offset.translateY * WIDTH) / HEIGHT };
+  const input = await applyCameraOffset(file, { width: WIDTH, height: HEIGHT }, offsetInFractions)
+    .png()
     .toBuffer();
+  return sharp(file).composite([{ input }]).keepExif().toBuffer();
 }
 
 function createOffsets(count) {

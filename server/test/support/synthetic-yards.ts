@@ -1,16 +1,7 @@
-import { range, sum } from 'es-toolkit';
+import { sum } from 'es-toolkit';
 import sharp from 'sharp';
-import {
-  renderScene,
-  renderSunlitMask,
-  type SceneLayout,
-  type SceneOptions,
-} from '../../dev/scene/index.js';
-import { addMilliseconds, HOUR_MS } from '../../src/clock/durations.js';
-import { CELL_COUNT, getCellIndex } from '../../src/heatmaps/brightness-grid.js';
+import { renderScene, type SceneLayout, type SceneOptions } from '../../dev/scene/index.js';
 
-const MASK_SIZE = { width: 64, height: 48 };
-const MASKS_PER_HOUR = 6;
 const AUTO_EXPOSURE_MEAN = 115;
 
 const FENCE = { kind: 'boards', height: 2, colour: '#d0a26c' } as const;
@@ -50,6 +41,14 @@ export const SYNTHETIC_YARDS = {
   betweenHouses: {
     ...OPEN_YARD,
     houses: [
+      { ...HOUSE, footprint: [-13, 1, -5, 9] },
+      { ...HOUSE, footprint: [5, 1, 13, 9] },
+    ],
+  },
+  /** Every cell is within about an hour of the boundary between shade and part sun. */
+  betweenTallHouses: {
+    ...OPEN_YARD,
+    houses: [
       { ...HOUSE, wallHeight: 8, footprint: [-13, -5, -5, 9] },
       { ...HOUSE, wallHeight: 8, footprint: [5, -5, 13, 9] },
     ],
@@ -62,22 +61,4 @@ export async function renderAutoExposed(options: SceneOptions): Promise<Buffer> 
   const luma = await sharp(image).resize(64).greyscale().raw().toBuffer();
   const gain = (AUTO_EXPOSURE_MEAN * luma.length) / sum([...luma]);
   return sharp(image).linear(gain, 0).jpeg({ quality: 90 }).toBuffer();
-}
-
-/** Returns each cell's mean hours of sun in the 24 hours from `takenAt`, from geometry alone. */
-export async function computeTrueSunHours(options: SceneOptions): Promise<number[]> {
-  const { width, height } = MASK_SIZE;
-  const sunHours = new Array<number>(CELL_COUNT).fill(0);
-  for (const step of range(24 * MASKS_PER_HOUR)) {
-    const takenAt = addMilliseconds(options.takenAt, (step * HOUR_MS) / MASKS_PER_HOUR);
-    const mask = await renderSunlitMask({ ...options, takenAt, size: MASK_SIZE });
-    mask.forEach((value, index) => {
-      const cellIndex = getCellIndex({
-        x: ((index % width) + 0.5) / width,
-        y: (index + 0.5) / width / height,
-      });
-      sunHours[cellIndex] += ((value / 255) * CELL_COUNT) / mask.length / MASKS_PER_HOUR;
-    });
-  }
-  return sunHours;
 }
