@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { getLocalDate } from '../../care-tasks/calendar-dates.js';
 import {
   getImageRange,
-  getLocalDate,
   planFirstAttempt,
   planNextAttempt,
   planNextDay,

@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { addDays, getLocalDate } from '../../care-tasks/calendar-dates.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock/durations.js';
 import type { TimeRange } from '../ring/ring-client.js';
 
@@ -42,7 +43,7 @@ export function planNextAttempt(
 }
 
 export function planNextDay(schedule: CaptureSchedule, previousDate: string): CaptureAttempt {
-  const captureDate = formatDate(DateTime.fromISO(previousDate, { zone: 'UTC' }).plus({ days: 1 }));
+  const captureDate = addDays(previousDate, 1);
   return { captureDate, nextAttemptAt: getScheduledTime(schedule, captureDate) };
 }
 
@@ -57,16 +58,8 @@ export function getImageRange(attempt: CaptureAttempt, timeZone: string): TimeRa
   return { start: new Date(startMs), end: new Date(endMs) };
 }
 
-export function getLocalDate(instant: Date, timeZone: string): string {
-  return formatDate(DateTime.fromJSDate(instant, { zone: timeZone }));
-}
-
 /** A time that daylight saving skips moves forward; a time that it repeats is the first of the two. */
 function getScheduledTime({ captureTime, timeZone }: CaptureSchedule, date: string): Date {
   const localTime = DateTime.fromISO(`${date}T${captureTime}`, { zone: timeZone });
   return new Date(Math.min(...localTime.getPossibleOffsets().map((time) => time.toMillis())));
-}
-
-function formatDate(dateTime: DateTime): string {
-  return dateTime.toFormat('yyyy-MM-dd');
 }

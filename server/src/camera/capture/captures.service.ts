@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { getLocalDate } from '../../care-tasks/calendar-dates.js';
 import { Clock } from '../../clock/clock.js';
 import { addMilliseconds } from '../../clock/durations.js';
 import { Database, type Executor } from '../../database/database.js';
@@ -9,7 +10,7 @@ import { JobQueue } from '../../jobs/job-queue.js';
 import { PhotosService } from '../../photos/photos.service.js';
 import { CameraError, getFailure } from '../camera-errors.js';
 import { CameraDevicesService } from './camera-devices.service.js';
-import { getImageRange, getLocalDate, planNextAttempt, planNextDay } from './capture-schedule.js';
+import { getImageRange, planNextAttempt, planNextDay } from './capture-schedule.js';
 import { CapturesRepository, type AssignedLink } from './captures.repository.js';
 
 /** Rolls back a photo whose link was deleted, rescheduled or already captured on that date. */
