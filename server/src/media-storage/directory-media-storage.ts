@@ -16,6 +16,7 @@ export class DirectoryMediaStorage extends MediaStorage {
     await mkdir(path.dirname(filePath), { recursive: true });
     await writeFile(filePath + PARTIAL_SUFFIX, content, { flush: true });
     await rename(filePath + PARTIAL_SUFFIX, filePath);
+    await syncDirectory(path.dirname(filePath));
   }
 
   readFile(key: string): Promise<Buffer> {
@@ -40,4 +41,10 @@ export class DirectoryMediaStorage extends MediaStorage {
   private getPath(key: string): string {
     return path.join(this.rootDirectory, key);
   }
+}
+
+/** A rename survives a power failure only once its directory has been flushed. */
+async function syncDirectory(directoryPath: string): Promise<void> {
+  const directory = await open(directoryPath);
+  await directory.sync().finally(() => directory.close());
 }

@@ -1,9 +1,9 @@
-import { HttpStatus, Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { randomUUID } from 'node:crypto';
 import { Clock } from '../clock/clock.js';
 import { addMilliseconds, HOUR_MS } from '../clock/durations.js';
 import { Database, type Executor } from '../database/database.js';
-import { ApiError } from '../http/api-error.js';
+import { UnavailableError } from '../http/api-error.js';
 import { deletePendingFilesJob } from '../jobs/definitions/maintenance.jobs.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { JobRegistry } from '../jobs/job-registry.js';
@@ -11,6 +11,7 @@ import { MediaStorage } from './media-storage.js';
 import { PendingFileDeletionsRepository } from './pending-file-deletions.repository.js';
 
 const UNCOMMITTED_FILE_RETENTION_MS = HOUR_MS;
+const DELETION_RETRY_DELAY_MS = HOUR_MS;
 const DELETION_BATCH_SIZE = 50;
 
 export interface MediaFiles {
@@ -27,6 +28,8 @@ export interface MediaKeys {
 /** Keeps files and rows consistent: no row without its files, and no lasting file without a row. */
 @Injectable()
 export class MediaFilesService implements OnModuleInit {
+  private readonly logger = new Logger(MediaFilesService.name);
+
   constructor(
     private readonly database: Database,
     private readonly storage: MediaStorage,
@@ -72,34 +75,36 @@ export class MediaFilesService implements OnModuleInit {
   }
 
   private async writeFiles(files: MediaFiles, keys: MediaKeys): Promise<void> {
-    try {
-      await Promise.all([
-        this.storage.writeFile(keys.fileKey, files.content),
-        this.storage.writeFile(keys.thumbnailKey, files.thumbnail),
-      ]);
-    } catch (cause) {
-      throw new ApiError(
-        HttpStatus.SERVICE_UNAVAILABLE,
-        'storage_unavailable',
-        'media storage refused the write',
-        cause,
-      );
-    }
+    const results = await Promise.allSettled([
+      this.storage.writeFile(keys.fileKey, files.content),
+      this.storage.writeFile(keys.thumbnailKey, files.thumbnail),
+    ]);
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) throw new UnavailableError('storage', failure.reason);
   }
 
   private async deleteDueFiles(signal: AbortSignal): Promise<void> {
-    let deletedCount = DELETION_BATCH_SIZE;
-    while (deletedCount === DELETION_BATCH_SIZE && !signal.aborted) {
-      deletedCount = await this.database.transaction(async (transaction) => {
-        const keys = await this.pendingDeletions.lockDueKeys(
-          transaction,
-          this.clock.now(),
-          DELETION_BATCH_SIZE,
-        );
-        await Promise.all(keys.map((key) => this.storage.deleteFile(key)));
-        return this.pendingDeletions.removeKeys(transaction, keys);
-      });
+    let keyCount = DELETION_BATCH_SIZE;
+    while (keyCount === DELETION_BATCH_SIZE && !signal.aborted) {
+      keyCount = await this.database.transaction((transaction) => this.deleteBatch(transaction));
     }
+  }
+
+  /** Returns the number of keys tried. A failed one is postponed, so that it blocks no other. */
+  private async deleteBatch(transaction: Executor): Promise<number> {
+    const now = this.clock.now();
+    const keys = await this.pendingDeletions.lockDueKeys(transaction, now, DELETION_BATCH_SIZE);
+    const results = await Promise.allSettled(keys.map((key) => this.storage.deleteFile(key)));
+    const deletedKeys = keys.filter((_key, index) => results[index].status === 'fulfilled');
+    await this.pendingDeletions.removeKeys(transaction, deletedKeys);
+
+    const failure = results.find((result) => result.status === 'rejected');
+    if (failure) {
+      this.logger.error(failure.reason);
+      const retryAt = addMilliseconds(now, DELETION_RETRY_DELAY_MS);
+      await this.pendingDeletions.postponeKeys(transaction, keys, retryAt);
+    }
+    return keys.length;
   }
 }
 

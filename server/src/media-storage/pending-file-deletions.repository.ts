@@ -21,6 +21,13 @@ export class PendingFileDeletionsRepository {
     return rowCount ?? 0;
   }
 
+  async postponeKeys(transaction: Executor, fileKeys: string[], keepUntil: Date): Promise<void> {
+    await transaction
+      .update(pendingFileDeletions)
+      .set({ keepUntil })
+      .where(inArray(pendingFileDeletions.fileKey, fileKeys));
+  }
+
   async lockDueKeys(transaction: Executor, now: Date, limit: number): Promise<string[]> {
     const rows = await transaction
       .select()

@@ -5,22 +5,31 @@ import { SECOND_MS } from '../clock/durations.js';
 import type { S3StorageConfig } from '../config/app-config.js';
 import { MediaStorage, type ByteRange } from './media-storage.js';
 
+export function createS3Client({
+  endpoint,
+  region,
+  accessKeyId,
+  secretAccessKey,
+}: S3StorageConfig): S3 {
+  return new S3({
+    endpoint,
+    region,
+    credentials: { accessKeyId, secretAccessKey },
+    // Many S3-compatible stores support neither bucket subdomains nor trailing checksums.
+    forcePathStyle: endpoint !== undefined,
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    requestHandler: { connectionTimeout: 5 * SECOND_MS, socketTimeout: 30 * SECOND_MS },
+  });
+}
+
 export class S3MediaStorage extends MediaStorage {
   private readonly client: S3;
   private readonly bucket: string;
 
-  constructor({ bucket, endpoint, region, accessKeyId, secretAccessKey }: S3StorageConfig) {
+  constructor(config: S3StorageConfig) {
     super();
-    this.bucket = bucket;
-    this.client = new S3({
-      endpoint,
-      region,
-      credentials: { accessKeyId, secretAccessKey },
-      // Many S3-compatible stores support neither bucket subdomains nor trailing checksums.
-      forcePathStyle: endpoint !== undefined,
-      requestChecksumCalculation: 'WHEN_REQUIRED',
-      requestHandler: { connectionTimeout: 5 * SECOND_MS, socketTimeout: 30 * SECOND_MS },
-    });
+    this.bucket = config.bucket;
+    this.client = createS3Client(config);
   }
 
   async writeFile(key: string, content: Buffer): Promise<void> {
