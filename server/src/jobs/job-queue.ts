@@ -16,7 +16,8 @@ export class JobQueue {
 
   /**
    * Adds a job in the caller's transaction. It replaces a waiting job of the same name and
-   * payload, so repeated requests for the same work run once.
+   * payload, so repeated requests for the same work run once. That locks the job's row: enqueue
+   * after the transaction's other writes, so that all transactions lock in the same order.
    */
   async enqueueJob<Payload extends UserJobPayload | void>(
     executor: Executor,

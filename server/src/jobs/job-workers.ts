@@ -48,8 +48,9 @@ export class JobWorkers implements OnApplicationBootstrap, BeforeApplicationShut
       parsedCronItems: this.getCronItems(pool),
       concurrency: WORKER_COUNT_BY_POOL[pool],
       noHandleSignals: true,
-      logger: new WorkerLogger(() => (level, message) => {
-        if (FORWARDED_LOG_LEVELS.includes(level)) this.logger.warn(message);
+      logger: new WorkerLogger(() => (level, message, metadata) => {
+        // A job's failure is logged below, with its cause.
+        if (FORWARDED_LOG_LEVELS.includes(level) && !metadata?.failure) this.logger.warn(message);
       }),
     });
     runner.events.on('job:error', ({ error }) => this.logger.error(error));

@@ -8,10 +8,6 @@ import { JobRegistry } from './job-registry.js';
 
 const GRACE_PERIOD_MS = 30 * SECOND_MS;
 
-/**
- * A live worker releases a job at its timeout, so an older lock belongs to a process that was
- * killed. graphile-worker alone would keep that lock for four hours.
- */
 @Injectable()
 export class StaleJobRecovery implements OnModuleInit {
   constructor(
@@ -21,10 +17,17 @@ export class StaleJobRecovery implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.registry.registerHandler(recoverStaleJobsJob, () => this.unlockStaleJobs());
+    this.registry.registerHandler(recoverStaleJobsJob, async () => {
+      await this.unlockStaleJobs();
+      await this.deleteExhaustedJobs();
+    });
   }
 
-  async unlockStaleJobs(): Promise<void> {
+  /**
+   * A worker releases a job at its timeout, so an older lock belongs to a process that was killed
+   * or lost the database. graphile-worker alone would keep that lock for four hours.
+   */
+  private async unlockStaleJobs(): Promise<void> {
     const staleConditions = this.registry.listDefinitions().map(({ name, timeoutMs }) => {
       const cutoff = addMilliseconds(this.clock.now(), -(timeoutMs + GRACE_PERIOD_MS));
       return sql`(task_identifier = ${name} and locked_at < ${cutoff.toISOString()})`;
@@ -32,5 +35,12 @@ export class StaleJobRecovery implements OnModuleInit {
     await this.database.execute(sql`
       select graphile_worker.force_unlock_workers(array_agg(distinct locked_by))
       from graphile_worker.jobs where ${sql.join(staleConditions, sql` or `)}`);
+  }
+
+  /** graphile-worker keeps these for ever, with payloads that may be a deleted account's. */
+  private async deleteExhaustedJobs(): Promise<void> {
+    await this.database.execute(sql`
+      select graphile_worker.complete_jobs(array_agg(id))
+      from graphile_worker.jobs where attempts >= max_attempts and locked_at is null`);
   }
 }

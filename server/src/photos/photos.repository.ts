@@ -3,7 +3,7 @@ import { and, eq, type SQL } from 'drizzle-orm';
 import { Database, type Executor } from '../database/database.js';
 import { buildKeysetClauses } from '../database/keyset.js';
 import { photos, type Photo } from '../database/schema/photos.js';
-import { plantPhotos, plants } from '../database/schema/plants.js';
+import { plantPhotoBox, plantPhotos, plants } from '../database/schema/plants.js';
 import type { Zone } from '../database/schema/zones.js';
 import type { PhotoListQuery, TaggedPlant } from './photos.dto.js';
 
@@ -37,12 +37,7 @@ export class PhotosRepository {
         commonName: plants.commonName,
         scientificName: plants.scientificName,
         nickname: plants.nickname,
-        box: {
-          x: plantPhotos.boxX,
-          y: plantPhotos.boxY,
-          width: plantPhotos.boxW,
-          height: plantPhotos.boxH,
-        },
+        box: plantPhotoBox,
       })
       .from(plantPhotos)
       .innerJoin(plants, eq(plants.id, plantPhotos.plantId))

@@ -22,6 +22,7 @@ import {
   type PhotoDto,
   type PhotoListQuery,
   type PhotoUpload,
+  type TaggedPlant,
 } from './photos.dto.js';
 import { PhotosRepository } from './photos.repository.js';
 import { resolveCaptureTime } from './resolve-capture-time.js';
@@ -118,7 +119,8 @@ export class PhotosService {
         ...captureTime,
         isDateEstimated: false,
       });
-      await this.enqueueRecomputation(transaction, photo);
+      const plants = await this.repository.listTaggedPlants(transaction, photo);
+      await this.enqueueRecomputation(transaction, photo, plants);
     });
     return this.getPhotoDetail(owner.id, photoId);
   }
@@ -126,17 +128,20 @@ export class PhotosService {
   async deletePhoto(userId: string, photoId: string): Promise<void> {
     const photo = await this.getPhoto(userId, photoId);
     await this.database.transaction(async (transaction) => {
-      // Reads the photo's tags, so it comes before the delete that cascades to them.
-      await this.enqueueRecomputation(transaction, photo);
+      const plants = await this.repository.listTaggedPlants(transaction, photo);
       await this.repository.deletePhoto(transaction, photo);
+      await this.enqueueRecomputation(transaction, photo, plants);
       await this.mediaFiles.enqueueFileDeletion(transaction);
     });
   }
 
-  private async enqueueRecomputation(transaction: Executor, photo: Photo): Promise<void> {
-    const { userId, zoneId } = photo;
+  private async enqueueRecomputation(
+    transaction: Executor,
+    { userId, zoneId }: Photo,
+    plants: TaggedPlant[],
+  ): Promise<void> {
     await this.jobQueue.enqueueJob(transaction, recomputeHeatmapsJob, { userId, zoneId });
-    for (const plant of await this.repository.listTaggedPlants(transaction, photo)) {
+    for (const plant of plants) {
       await this.jobQueue.enqueueJob(transaction, reconcileScoresJob, {
         userId,
         plantId: plant.id,

@@ -83,10 +83,11 @@ export class ZonesService {
   async deleteZone(userId: string, zoneId: string): Promise<void> {
     const zone = await this.getZone(userId, zoneId);
     await this.database.transaction(async (transaction) => {
-      for (const plantId of await this.repository.listMovedPlantIds(transaction, zone)) {
+      const movedPlantIds = await this.repository.listMovedPlantIds(transaction, zone);
+      await this.repository.deleteZone(transaction, zone);
+      for (const plantId of movedPlantIds) {
         await this.jobQueue.enqueueJob(transaction, reconcileScoresJob, { userId, plantId });
       }
-      await this.repository.deleteZone(transaction, zone);
       await this.mediaFiles.enqueueFileDeletion(transaction);
     });
   }
