@@ -52,7 +52,8 @@ export class ImagingService implements OnApplicationShutdown {
 
     const renditions = await this.limitDecodes(async () => {
       if (format === 'jpeg') return createRenditions(bytes);
-      return createRenditions(await this.heicWorkers.run({ bytes, iccProfile: metadata.icc }));
+      const { pagePrimary: primaryIndex = 0, icc: iccProfile } = metadata;
+      return createRenditions(await this.heicWorkers.run({ bytes, primaryIndex, iccProfile }));
     }).catch(rejectAsCorrupt);
     return { ...renditions, exifTime: readExifTime(metadata.exif) };
   }
