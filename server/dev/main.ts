@@ -3,10 +3,11 @@ import { Authenticator } from '../src/auth/authenticator.js';
 import { exitWithError } from '../src/config/startup-error.js';
 import { migrateDatabase } from '../src/database/migrate-database.js';
 import { Mailer } from '../src/mail/mailer.js';
+import { runServer } from '../src/run-server.js';
 import { ConsoleMailer } from './console-mailer.js';
 import { createApp } from './create-app.js';
 import { createDatabaseIfMissing } from './database-administration.js';
-import { createDevelopmentConfig } from './development-config.js';
+import { createDevelopmentConfig, readEnvironment } from './development-config.js';
 import { MockPushServer } from './mock-push-server.js';
 import { MockRingServer } from './ring/mock-ring-server.js';
 import { mountMockRingPage } from './ring/mount-mock-ring-page.js';
@@ -18,7 +19,7 @@ async function main(): Promise<void> {
     console.log(`Push: ${title}: ${body}`),
   );
   await pushServer.start();
-  const config = createDevelopmentConfig({ ...ringServer.getSettings(), ...process.env });
+  const config = createDevelopmentConfig({ ...ringServer.getSettings(), ...readEnvironment() });
   await createDatabaseIfMissing(config.databaseUrl);
   await migrateDatabase(config.databaseUrl);
   const app = await createApp(config, [
@@ -27,8 +28,7 @@ async function main(): Promise<void> {
     { provide: Expo, useValue: pushServer.createClient() },
   ]);
   mountMockRingPage(app, ringServer);
-  app.enableShutdownHooks();
-  await app.listen(config.port);
+  await runServer(app);
   console.log(`Yardlapse development server: http://localhost:${config.port}`);
 }
 
