@@ -3,12 +3,15 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 
-/** An SMTP server on a free loopback port that keeps what it receives. */
+/** A loopback SMTP server that keeps what it receives, and refuses addresses under `.invalid`. */
 export class MockSmtpServer {
   private readonly latestTextByRecipient = new Map<string, string>();
   private readonly server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo: ({ address }, _session, callback) => {
+      callback(address.endsWith('.invalid') ? new Error(`no mailbox for ${address}`) : null);
+    },
     onData: (stream, session, callback) => {
       simpleParser(stream).then((mail) => {
         this.latestTextByRecipient.set(session.envelope.rcptTo[0].address, mail.text ?? '');

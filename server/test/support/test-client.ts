@@ -17,6 +17,17 @@ export interface UploadOptions {
   source?: 'manual' | 'camera';
 }
 
+export function createEmailAddress(): string {
+  return `${randomUUID()}@example.com`;
+}
+
+export function createUploadForm(fields: Record<string, string>, file: Buffer): FormData {
+  const form = new FormData();
+  for (const [name, value] of Object.entries(fields)) form.set(name, value);
+  form.set('file', new Blob([new Uint8Array(file)]), 'photo.jpg');
+  return form;
+}
+
 /** Returns the body of a 2xx response, and throws with the body of any other. */
 export async function readBody<Body>(request: supertest.Test): Promise<Body> {
   const response = await request;
@@ -34,7 +45,10 @@ export class TestClient {
   readonly token: string;
   readonly user: SessionDto['user'];
 
-  constructor(baseUrl: string, session: SessionDto) {
+  constructor(
+    readonly baseUrl: string,
+    session: SessionDto,
+  ) {
     this.http = supertest.agent(baseUrl).auth(session.token, { type: 'bearer' });
     this.token = session.token;
     this.user = session.user;
@@ -42,11 +56,16 @@ export class TestClient {
 
   /** Signs in as a new user, unless `request` has an `email` property. */
   static async signIn(baseUrl: string, request: SessionRequest = {}): Promise<TestClient> {
-    const body = { email: `${randomUUID()}@example.com`, ...request };
+    const body = { email: createEmailAddress(), ...request };
     return new TestClient(
       baseUrl,
       await readBody(supertest(baseUrl).post('/auth/session').send(body)),
     );
+  }
+
+  /** The same session, on another server. */
+  connectTo(baseUrl: string): TestClient {
+    return new TestClient(baseUrl, this);
   }
 
   createZone(fields: Partial<NewZone> = {}): Promise<ZoneDto> {

@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
 export interface TestJpegOptions {
@@ -6,6 +7,13 @@ export interface TestJpegOptions {
   color?: string;
   /** EXIF tags, such as `{ DateTimeOriginal: '2026:12:01 08:00:00' }`. */
   exif?: Record<string, string>;
+}
+
+/** Synthetic images that are committed because sharp cannot encode HEIC. */
+export function readImageFixture(
+  fileName: 'green-display-p3.heic' | 'backyard-12mp.heic',
+): Promise<Buffer> {
+  return readFile(new URL(`../fixtures/${fileName}`, import.meta.url));
 }
 
 export function createTestJpeg({

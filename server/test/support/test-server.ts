@@ -1,24 +1,20 @@
 import type { ValueProvider } from '@nestjs/common';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { sql } from 'drizzle-orm';
 import { Expo } from 'expo-server-sdk';
-import { mkdtemp, readdir, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
 import { setTimeout } from 'node:timers/promises';
 import { createApp } from '../../dev/create-app.js';
-import { dropDatabase } from '../../dev/database-administration.js';
-import { createDevelopmentConfig } from '../../dev/development-config.js';
 import { FakeClock } from '../../dev/fake-clock.js';
-import { MockPushServer } from '../../dev/mock-push-server.js';
-import { MockSmtpServer } from '../../dev/mock-smtp-server.js';
 import { TestAuthenticator } from '../../dev/test-authenticator.js';
 import type { SessionRequest } from '../../src/auth/auth.dto.js';
 import { Authenticator } from '../../src/auth/authenticator.js';
 import { Clock } from '../../src/clock/clock.js';
+import { parseAppConfig } from '../../src/config/app-config.js';
 import type { Environment } from '../../src/config/parse-settings.js';
 import { Database } from '../../src/database/database.js';
+import { migrateDatabase } from '../../src/database/migrate-database.js';
 import { TestClient } from './test-client.js';
-import { createTestDatabase } from './test-database.js';
+import { TestEnvironment } from './test-environment.js';
 
 const JOB_POLL_INTERVAL_MS = 20;
 
@@ -34,29 +30,21 @@ export interface TestServerOptions {
   configureApp?: (app: NestExpressApplication) => void;
 }
 
-/** The whole application on a loopback port, with its own database, media directory and mailbox. */
-export class TestServer {
+/** The whole application in this process, on a loopback port. */
+export class TestServer extends TestEnvironment {
   readonly clock = new FakeClock();
-  readonly smtpServer = new MockSmtpServer();
-  readonly pushServer = new MockPushServer();
-  // Assigned by `start`, so that a test file can declare its server before `beforeAll` runs.
   app!: NestExpressApplication;
   url!: string;
-  databaseUrl!: string;
-  mediaDirectory!: string;
-  private smtpUrl!: string;
   private options!: TestServerOptions;
 
   get database(): Database {
     return this.app.get(Database);
   }
 
-  async start(options: TestServerOptions = {}): Promise<this> {
+  override async start(options: TestServerOptions = {}): Promise<this> {
     this.options = options;
-    this.databaseUrl = await createTestDatabase();
-    this.mediaDirectory = await mkdtemp(path.join(tmpdir(), 'yardlapse-media-'));
-    this.smtpUrl = await this.smtpServer.start();
-    await this.pushServer.start();
+    await super.start();
+    await migrateDatabase(this.databaseUrl);
     await this.startPrimary();
     return this;
   }
@@ -66,21 +54,16 @@ export class TestServer {
     await this.startPrimary();
   }
 
-  async stop(): Promise<void> {
+  override async stop(): Promise<void> {
     await this.app.close();
-    await this.smtpServer.stop();
-    await this.pushServer.stop();
-    await dropDatabase(this.databaseUrl);
-    await rm(this.mediaDirectory, { recursive: true, force: true });
+    await super.stop();
   }
 
   /** Starts another instance on the same database, media and clock. The caller closes it. */
   async startReplica(): Promise<NestExpressApplication> {
     const { environment, overrides = [], useEmailSignIn, port = 0, configureApp } = this.options;
-    const config = createDevelopmentConfig({
-      DATABASE_URL: this.databaseUrl,
-      MEDIA_DIRECTORY: this.mediaDirectory,
-      SMTP_URL: this.smtpUrl,
+    const config = parseAppConfig({
+      ...this.getSettings(),
       RUN_JOB_WORKERS: 'false',
       LOG_LEVEL: 'error',
       ...environment,
@@ -100,16 +83,10 @@ export class TestServer {
     return TestClient.signIn(this.url, request);
   }
 
-  /** The keys of all stored files. */
-  async listMediaFiles(): Promise<string[]> {
-    const entries = await readdir(this.mediaDirectory, { recursive: true });
-    return entries.filter((entry) => path.extname(entry) !== '').sort();
-  }
-
-  /** With job workers on, resolves when no job is due or running. */
-  async waitForJobs(): Promise<void> {
-    const query = `select from graphile_worker.jobs
-      where locked_at is not null or (run_at <= now() and attempts < max_attempts) limit 1`;
+  /** With job workers on, resolves when no job, or none named `jobName`, is due or running. */
+  async waitForJobs(jobName = '%'): Promise<void> {
+    const query = sql`select from graphile_worker.jobs where task_identifier like ${jobName}
+      and (locked_at is not null or (run_at <= now() and attempts < max_attempts)) limit 1`;
     while ((await this.database.execute(query)).rowCount) await setTimeout(JOB_POLL_INTERVAL_MS);
   }
 
