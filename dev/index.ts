@@ -6,7 +6,7 @@ import { App } from '@/App';
 import { HttpCameraService } from '@/service/api/camera.service';
 import type { AppServices } from '@/service/appServices';
 import type { DeviceServices } from '@/service/device/types';
-import { FakeCameraService } from './FakeCameraService';
+import { FakeCameraService } from './fakes/FakeCameraService';
 
 const DEVELOPMENT_API_PORT = 3000;
 

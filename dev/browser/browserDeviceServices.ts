@@ -45,6 +45,7 @@ export const browserDeviceServices: DeviceServices = {
     confirmAction: async ({ title, message }) => window.confirm(`${title}\n\n${message}`),
     openSettings: async () =>
       window.alert("Change this site's permissions in the browser's address bar."),
+    openUrl: async (url) => void window.open(url),
     playHaptic: () => undefined,
   },
   DateTimeInput: BrowserDateTimeInput,

@@ -6,6 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { fonts, overlayColors, typography } from '@/constants/theme';
+import { useAccount } from '@/contexts/AccountContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
 import { useAlertNotifications } from '@/hooks/notifications/useAlertNotifications';
@@ -13,6 +14,7 @@ import { AlertsScreen } from '@/screens/alerts/AlertsScreen';
 import { CareScreen } from '@/screens/care/CareScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { ZonesScreen } from '@/screens/zones/ZonesScreen';
+import { queryKeys } from '@/service/account/queryKeys';
 import type { MainTabParams } from './types';
 
 const TAB_BAR_HEIGHT = 58;
@@ -30,10 +32,20 @@ export function MainTabs(): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const alertCount = useAlerts().firstPage?.openCount;
+  const { queryClient } = useAccount();
   useAlertNotifications();
 
   return (
     <Tab.Navigator
+      // Tabs stay mounted, so returning to one does not refetch by itself.
+      screenListeners={{
+        tabPress: () =>
+          void queryClient.refetchQueries({
+            queryKey: queryKeys.server,
+            type: 'active',
+            stale: true,
+          }),
+      }}
       screenLayout={({ children }) => (
         <>
           <Column fill>{children}</Column>

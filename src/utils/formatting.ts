@@ -20,7 +20,9 @@ export function formatSunHours(hours: number): string {
 }
 
 export function formatTemperature(celsius: number, units: User['units']): string {
-  return units === 'metric' ? `${Math.round(celsius)} °C` : `${Math.round(celsius * 1.8 + 32)} °F`;
+  return units === 'metric'
+    ? `${Math.round(celsius)}\u00A0°C`
+    : `${Math.round(celsius * 1.8 + 32)}\u00A0°F`;
 }
 
 export function formatRainfall(millimetres: number, units: User['units']): string {

@@ -7,14 +7,14 @@ import { ZonesService } from '../../src/zones/zones.service.js';
 import { migrateDatabase } from '../../src/database/migrate-database.js';
 import { createApp } from '../create-app.js';
 import { createDatabaseIfMissing } from '../database-administration.js';
-import { createDevelopmentConfig } from '../development-config.js';
+import { createDevelopmentConfig, readEnvironment } from '../development-config.js';
 import { TestAuthenticator } from '../test-authenticator.js';
 import { planDemoGarden } from './demo-garden.js';
 import { ZoneSeeder } from './zone-seeder.js';
 
 /** The development server runs the jobs that this enqueues. */
 async function main(): Promise<void> {
-  const config = createDevelopmentConfig({ ...process.env, RUN_JOB_WORKERS: 'false' });
+  const config = createDevelopmentConfig({ ...readEnvironment(), RUN_JOB_WORKERS: 'false' });
   await createDatabaseIfMissing(config.databaseUrl);
   await migrateDatabase(config.databaseUrl);
   const app = await (await createApp(config, [])).init();

@@ -1,5 +1,5 @@
 import type { INestApplicationContext } from '@nestjs/common';
-import { uniqBy } from 'es-toolkit';
+import { sortBy, uniqBy } from 'es-toolkit';
 import type { DateTime } from 'luxon';
 import type { User } from '../../src/database/schema/users.js';
 import { PhotosService } from '../../src/photos/photos.service.js';
@@ -37,21 +37,22 @@ export class ZoneSeeder {
       const photoId = await this.createPhoto(zoneId, time);
       if (taggedTimes.includes(time)) await this.tagPlants(photoId, time, plantIdByPlantingIndex);
     }
-    await this.app
-      .get(TimelapsesService)
-      .createTimelapse(this.user.id, {
-        zoneId,
-        fps: 4,
-        excludeDarkFrames: true,
-        stabilize: true,
-        showDate: true,
-      });
+    await this.app.get(TimelapsesService).createTimelapse(this.user.id, {
+      zoneId,
+      fps: 4,
+      excludeDarkFrames: true,
+      stabilize: true,
+      showDate: true,
+    });
   }
 
   private async createPlants(zoneId: string): Promise<Map<number, string>> {
     const { progressTimes } = this.plan;
     const latestScene = this.getScene(progressTimes[progressTimes.length - 1]);
-    const scenePlants = uniqBy(listScenePlants(latestScene), (plant) => plant.scientificName).slice(
+    const largestFirst = sortBy(listScenePlants(latestScene), [
+      ({ box }) => -box.width * box.height,
+    ]);
+    const scenePlants = uniqBy(largestFirst, (plant) => plant.scientificName).slice(
       0,
       MAX_PLANT_COUNT,
     );

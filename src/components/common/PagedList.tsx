@@ -1,6 +1,12 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { useState, type PropsWithChildren, type ReactElement } from 'react';
-import { ActivityIndicator, RefreshControl, StyleSheet, View } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/ui/FloatingButton';
 import { Column } from '@/components/ui/Layout';
 import { spacing } from '@/constants/theme';
@@ -8,18 +14,24 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useTheme } from '@/contexts/ThemeContext';
 import type { Pagination } from '@/hooks/common/usePagedQuery';
 
+/** Taller screens move the empty state down, towards their centre. */
+const SMALL_PHONE_HEIGHT = 640;
+
 export interface PagedListProps<Item> extends FlashListProps<Item> {
   /** Omitted when `data` is the whole list. */
   pagination?: Pagination;
+  ListEmptyComponent?: ReactElement;
 }
 
 /** A virtualised list with pull to refresh, which loads the next page near its end. */
 export function PagedList<Item extends { id: string }>({
   pagination,
+  ListEmptyComponent,
   ...listProps
 }: PagedListProps<Item>): ReactElement {
   const account = useAccount();
   const { colors } = useTheme();
+  const emptyStateOffset = Math.max(0, useWindowDimensions().height - SMALL_PHONE_HEIGHT) / 3;
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refreshList(): Promise<void> {
@@ -38,6 +50,9 @@ export function PagedList<Item extends { id: string }>({
       contentContainerStyle={styles.content}
       ItemSeparatorComponent={Separator}
       ListHeaderComponent={ListHeader}
+      ListEmptyComponent={
+        <View style={{ paddingTop: emptyStateOffset }}>{ListEmptyComponent}</View>
+      }
       ListFooterComponent={
         pagination?.isFetchingNextPage ? (
           <ActivityIndicator color={colors.primary} style={styles.spinner} />

@@ -11,18 +11,25 @@ const HEADER_CLEARANCE = 64;
 const SHORT_DURATION_MS = 2000;
 const LONG_DURATION_MS = 5000;
 
-const toastConfig: ToastConfig = {
-  success: ({ text1 = '', props }: ToastConfigParams<{ action?: BannerAction }>) => (
-    <View style={styles.toast}>
-      <Banner tone="healthy" icon="check-circle" message={text1} action={props.action} />
+/** The library keeps the last toast mounted off screen, where a screen reader must not find it. */
+function renderToast({
+  type,
+  text1 = '',
+  isVisible,
+  props,
+}: ToastConfigParams<{ action?: BannerAction }>): ReactElement {
+  return (
+    <View aria-hidden={!isVisible} style={styles.toast}>
+      {type === 'error' ? (
+        <Banner tone="critical" message={text1} />
+      ) : (
+        <Banner tone="healthy" icon="check-circle" message={text1} action={props.action} />
+      )}
     </View>
-  ),
-  error: ({ text1 = '' }) => (
-    <View style={styles.toast}>
-      <Banner tone="critical" message={text1} />
-    </View>
-  ),
-};
+  );
+}
+
+const toastConfig: ToastConfig = { success: renderToast, error: renderToast };
 
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();

@@ -72,6 +72,11 @@ export function Viewfinder({ zoneId, plantPhoto, onCaptured }: ViewfinderProps):
             message="The camera couldn't start. Close any other app that uses it and try again."
           />
         )}
+        {guidePhoto && isLandscape(guidePhoto) && (
+          <AppText variant="caption" color="overlay" style={styles.hint}>
+            Hold your phone sideways to match your last photo.
+          </AppText>
+        )}
         {guidePhoto && (
           <Row>
             <AppText variant="label" color="overlay">
@@ -103,15 +108,19 @@ export function Viewfinder({ zoneId, plantPhoto, onCaptured }: ViewfinderProps):
   );
 }
 
+function isLandscape({ width, height }: Size): boolean {
+  return width > height;
+}
+
 /** The app stays upright, so a landscape guide is turned to match a phone held sideways. */
 function placeGuide(photo: Size): PhotoPlacement {
-  if (photo.width <= photo.height)
-    return placeAroundBox(photo, WHOLE_PHOTO_BOX, VIEWFINDER_ASPECT_RATIO);
+  if (!isLandscape(photo)) return placeAroundBox(photo, WHOLE_PHOTO_BOX, VIEWFINDER_ASPECT_RATIO);
   const placement = placeAroundBox(photo, WHOLE_PHOTO_BOX, 1 / VIEWFINDER_ASPECT_RATIO);
   return { ...placement, width: placement.width / VIEWFINDER_ASPECT_RATIO, rotationDeg: 90 };
 }
 
 const styles = StyleSheet.create({
+  hint: { textAlign: 'center' },
   guide: { overflow: 'hidden', pointerEvents: 'none' },
   controls: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
   shutterRing: {

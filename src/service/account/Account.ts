@@ -7,7 +7,7 @@ import type { Unsubscribe } from '../device/types';
 import { PhotoImporter } from '../photos/PhotoImporter';
 import { SyncEngine } from '../sync/SyncEngine';
 import { deleteCachedData, getCacheDirectory } from './cacheDirectory';
-import { CacheRefresher, refetchServerData } from './CacheRefresher';
+import { CacheRefresher } from './CacheRefresher';
 import { createQueryClient } from './createQueryClient';
 import { LocalAlertNotifier } from './LocalAlertNotifier';
 import { MediaCache } from './MediaCache';
@@ -29,6 +29,7 @@ export class Account {
   readonly queryCacheFile: QueryCacheFile;
   readonly mediaCache: MediaCache;
   readonly alertNotifier: LocalAlertNotifier;
+  private readonly refresher: CacheRefresher;
   private sessionEnd: Promise<void> | undefined;
 
   constructor(
@@ -45,6 +46,7 @@ export class Account {
     this.photoImporter = new PhotoImporter(services, this.sync.outbox);
     this.cameraService = services.createCameraService(this.http);
     this.queryClient = createQueryClient(callbacks.onError);
+    this.refresher = new CacheRefresher(this.sync.queue, this.queryClient);
     this.queryCacheFile = new QueryCacheFile(
       services.documentStore,
       `${cacheDirectory}/queries.json`,
@@ -56,7 +58,6 @@ export class Account {
   /** Sends the queue while the phone is online, and at once on reconnection or foregrounding. */
   startSync(): Unsubscribe {
     const { queue, outbox, processor } = this.sync;
-    const refresher = new CacheRefresher(queue, this.queryClient);
     let isStopped = false;
     const recovery = outbox.recoverOrphanedFiles().catch(this.callbacks.onError);
 
@@ -69,7 +70,7 @@ export class Account {
     }
 
     const subscriptions = [
-      queue.subscribe(() => void refresher.refreshAfterCompletions()),
+      queue.subscribe(() => void this.refresher.refreshAfterCompletions()),
       onlineManager.subscribe(updateProcessor),
       focusManager.subscribe((isForeground) => {
         if (isForeground) updateProcessor();
@@ -80,12 +81,13 @@ export class Account {
     updateProcessor();
     return () => {
       isStopped = true;
+      this.refresher.cancelScheduledRefetch();
       processor.pauseSending();
       for (const unsubscribe of subscriptions) unsubscribe();
     };
   }
 
-  readonly refreshServerData = (): Promise<void> => refetchServerData(this.queryClient);
+  readonly refreshServerData = (): Promise<void> => this.refresher.refetchServerData();
 
   /** Works offline too. Unsent changes stay for this user's next sign-in. */
   async signOut(): Promise<void> {

@@ -7,6 +7,7 @@ import type { DeviceServices, LocalNotification } from '../device/types';
 /** Notifies about new alerts on a phone that receives no pushes. */
 export class LocalAlertNotifier {
   private readonly limitUpdates = pLimit(1);
+  private seenUntilMs: number | undefined;
 
   constructor(
     private readonly services: Pick<DeviceServices, 'documentStore' | 'notifications'>,
@@ -18,7 +19,8 @@ export class LocalAlertNotifier {
     const { documentStore, notifications } = this.services;
     return this.limitUpdates(async () => {
       // Null on a session's first load, whose alerts are not news.
-      const seenUntilMs = parseJson(await documentStore.readText(this.path), z.number());
+      const seenUntilMs =
+        this.seenUntilMs ?? parseJson(await documentStore.readText(this.path), z.number());
       const newAlerts = alerts.filter(
         (alert) => Date.parse(alert.createdAt) > (seenUntilMs ?? Infinity),
       );
@@ -26,7 +28,9 @@ export class LocalAlertNotifier {
         seenUntilMs ?? 0,
         ...alerts.map((alert) => Date.parse(alert.createdAt)),
       );
-      await documentStore.writeText(this.path, JSON.stringify(newestMs));
+      this.seenUntilMs = newestMs;
+      // A full phone must still notify; it may then repeat one notification after a restart.
+      await Promise.allSettled([documentStore.writeText(this.path, JSON.stringify(newestMs))]);
       if (shouldNotify && newAlerts.length > 0)
         await notifications.showNotification(summarizeAlerts(newAlerts));
     });

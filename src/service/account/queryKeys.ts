@@ -8,6 +8,7 @@ export const queryKeys = {
   currentUser: ['server', 'currentUser'],
   zones: ['server', 'zones'],
   openCareTasks: ['server', 'openCareTasks'],
+  allAlerts: ['server', 'alerts'],
   cameraLinks: ['server', 'cameraLinks'],
   cameraDevices: ['server', 'cameraDevices'],
   zonePhotos: (zoneId: string) => ['server', 'zonePhotos', zoneId],

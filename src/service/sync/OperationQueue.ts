@@ -61,11 +61,9 @@ export class OperationQueue {
     this.applyChanges(sequence, { state });
   }
 
-  completeOperation(sequence: number): Promise<void> {
-    return this.runExclusively(async () => {
-      await this.store.deleteOperation(sequence);
-      this.setState(sequence, 'done');
-    });
+  /** The operation stays in memory until `forgetOperations`. */
+  deleteStoredOperation(sequence: number): Promise<void> {
+    return this.runExclusively(() => this.store.deleteOperation(sequence));
   }
 
   /** Removes and returns the matching operations, and those that depend on them. */

@@ -71,9 +71,10 @@ export class QueueProcessor {
       return;
     }
     this.retryCount = 0;
-    await this.queue.completeOperation(sequence);
+    await this.queue.deleteStoredOperation(sequence);
     // The next start finds a file that could not be deleted, and offers it to the user.
     await Promise.allSettled([this.sender.releaseResources(request)]);
+    this.queue.setState(sequence, 'done');
   }
 
   private shouldRetry(sequence: number, error: unknown): boolean {
