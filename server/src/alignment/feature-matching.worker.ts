@@ -131,7 +131,7 @@ function findMatchingPairs(source: Features, target: Features): PointPair[] {
       track(cv.matFromArray(points.length, DESCRIPTOR_BYTE_COUNT, cv.CV_8UC1, descriptors)),
     );
     const matches = track(new cv.DMatchVectorVector());
-    track(new cv.BFMatcher(cv.NORM_HAMMING)).knnMatch(query, train, matches, 2);
+    track(new cv.BFMatcher(cv.NORM_HAMMING as number)).knnMatch(query, train, matches, 2);
     const pairs = source.points.flatMap((point, index) => {
       const nearest = track(matches.get(index));
       const [best, second] = [0, 1].map(
@@ -153,7 +153,7 @@ function findInliers(pairs: PointPair[]): PointPair[] {
       return track(cv.matFromArray(pairs.length, 1, cv.CV_32FC2, coordinates));
     });
     const inlierMask = track(new cv.Mat());
-    track(cv.estimateAffine2D(from, to, inlierMask, cv.RANSAC, MAX_INLIER_RESIDUAL));
+    track(cv.estimateAffine2D(from, to, inlierMask, cv.RANSAC as number, MAX_INLIER_RESIDUAL));
     return pairs.filter((_, index) => inlierMask.data[index] === 1);
   });
 }

@@ -14,7 +14,7 @@ const heatmapPlantSchema = z
     sunHours: z.number(),
     category: lightNeedSchema,
     lightNeed: lightNeedSchema.nullable(),
-    isInWrongLight: z.boolean(),
+    isInWrongLight: z.boolean().describe('Always false on a rough estimate.'),
   })
   .meta({ id: 'HeatmapPlant' });
 

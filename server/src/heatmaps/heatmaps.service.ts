@@ -88,6 +88,6 @@ function toHeatmapPlant(position: PlantPosition): HeatmapPlant | null {
     sunHours,
     category,
     lightNeed,
-    isInWrongLight: isInWrongLight(position, category),
+    isInWrongLight: position.roughEstimateReason === null && isInWrongLight(position, category),
   };
 }

@@ -3,9 +3,13 @@ import { MEASUREMENT_POINTS } from './brightness-grid.js';
 import { estimateLitFractions } from './lit-fractions.js';
 
 /** `pattern` has a character for each of the 8 columns: S for sun and a dot for shade. */
-function createSample(localHour, pattern, { exposure = 1, surfaces = Array(8).fill(50) } = {}) {
+function createSample(
+  localHour,
+  pattern,
+  { exposure = 1, contrast = 2, surfaces = Array(8).fill(50) } = {},
+) {
   const logBrightness = MEASUREMENT_POINTS.map(({ x }) => Math.floor(x * 8)).map((column) =>
-    Math.log(surfaces[column] * exposure * (pattern[column] === 'S' ? 2 : 1)),
+    Math.log(surfaces[column] * exposure * (pattern[column] === 'S' ? contrast : 1)),
   );
   return { localHour, sunAltitudeDeg: 40, logBrightness };
 }
@@ -23,6 +27,7 @@ function estimateFirstRow(samples) {
 describe('estimateLitFractions', () => {
   it.each([
     ['on an even surface', () => ({})],
+    ['that tone mapping has made faint', () => ({ contrast: 1.3 })],
     ['whatever the exposure', (index) => ({ exposure: [1.6, 1, 0.5, 0.9][index] })],
   ])('follows a moving shadow %s', (_description, getOptions) => {
     expect(estimateFirstRow(createMovingShadow(getOptions))).toEqual([
@@ -64,6 +69,14 @@ describe('estimateLitFractions', () => {
     const samples = [...createMovingShadow(), createSample(12, '........')];
 
     expect(estimateFirstRow(samples)[4]).toBe(0.5);
+  });
+
+  it('does not take a path that dries for a moving shadow', () => {
+    const samples = [40, 45, 55].map((path, index) =>
+      createSample(9 + index * 3, '........', { surfaces: [50, 50, path, path, 50, 50, 50, 50] }),
+    );
+
+    expect(estimateLitFractions(samples).hasMovingShadows).toBe(false);
   });
 
   it('compares with 1.2 times the zone median when no shadow moves', () => {

@@ -13,7 +13,9 @@ import {
 import { estimateSurface, getZoneMedian } from './surface-brightness.js';
 
 /** Wet paving and a changing sky reach about 1.4 on overcast days; sun reaches 2 or more. */
-const MIN_SHADOW_CONTRAST = 1.5;
+const UNMISTAKABLE_SHADOW_CONTRAST = 1.5;
+/** The share of the view that a fainter shadow must leave, and also reach, to count as moving. */
+const MIN_MOVED_FRACTION = 0.13;
 /** A lower sun is behind the skyline of almost every garden. */
 const MIN_SUNLIT_ALTITUDE_DEG = 3;
 const MOSTLY_LIT_FRACTION = 0.5;
@@ -33,9 +35,7 @@ export function estimateLitFractions(unorderedSamples: LightSample[]): {
   const surface = estimateSurface(selectAcrossHours(orderedSamples));
   const samples = orderedSamples.map((sample) => correctSample(sample, surface));
   const shadowedSamples = samples.filter(showsShadows);
-  const hasMovingShadows = shadowedSamples.some(
-    ({ levels }) => getContrast(levels) >= MIN_SHADOW_CONTRAST,
-  );
+  const hasMovingShadows = detectMovingShadows(shadowedSamples);
   const masks = hasMovingShadows
     ? samples.map((sample) =>
         showsShadows(sample)
@@ -47,7 +47,7 @@ export function estimateLitFractions(unorderedSamples: LightSample[]): {
 }
 
 /** Takes one sample from each hour in turn. */
-function selectAcrossHours(samples: LightSample[]): LightSample[] {
+function selectAcrossHours<Sample extends LightSample>(samples: Sample[]): Sample[] {
   const hours = groupByHour(samples);
   return range(MAX_SURFACE_SAMPLE_COUNT)
     .flatMap((index) => hours.flatMap((hourSamples) => hourSamples.slice(index, index + 1)))
@@ -56,6 +56,24 @@ function selectAcrossHours(samples: LightSample[]): LightSample[] {
 
 function showsShadows(sample: CorrectedSample): boolean {
   return getContrast(sample.levels) > 1;
+}
+
+/** A phone's tone mapping can make shadows as faint as wet paving, but wet paving stays put. */
+function detectMovingShadows(shadowedSamples: CorrectedSample[]): boolean {
+  const masks = selectAcrossHours(shadowedSamples).map(({ light, levels }) =>
+    createMask(light, levels),
+  );
+  const getNewlyLitFraction = (before: LitMask, after: LitMask): number =>
+    getFiniteMean(after.map((value, point) => value * (1 - before[point])));
+  const movedFractions = masks.flatMap((first) =>
+    masks.map((second) =>
+      Math.min(getNewlyLitFraction(first, second), getNewlyLitFraction(second, first)),
+    ),
+  );
+  return (
+    movedFractions.some((fraction) => fraction >= MIN_MOVED_FRACTION) ||
+    shadowedSamples.some(({ levels }) => getContrast(levels) >= UNMISTAKABLE_SHADOW_CONTRAST)
+  );
 }
 
 /**

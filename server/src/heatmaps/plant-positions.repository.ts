@@ -13,7 +13,8 @@ import type { AlignedPhoto } from './photo-projection.js';
 import type { LightPreference } from './plant-light.js';
 
 /** A plant, paired with one heatmap of its zone. */
-export interface PlantPosition extends LightPreference, Pick<Heatmap, 'season' | 'sunHours'> {
+export interface PlantPosition
+  extends LightPreference, Pick<Heatmap, 'season' | 'sunHours' | 'roughEstimateReason'> {
   id: string;
   name: string;
   lightNeed: LightCategory | null;
@@ -87,6 +88,7 @@ export class PlantPositionsRepository {
         latitude: zones.lat,
         season: heatmaps.season,
         sunHours: heatmaps.sunHours,
+        roughEstimateReason: heatmaps.roughEstimateReason,
         background: background.photo,
         tag: latestTag.tag,
       })

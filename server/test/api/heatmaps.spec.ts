@@ -2,6 +2,7 @@ import { describe, expect, it, vi } from 'vitest';
 import { MediaStorage } from '../../src/media-storage/media-storage.js';
 import { computeHeatmaps, createSampledZone } from '../support/test-heatmaps.js';
 import { createTestJpeg } from '../support/test-images.js';
+import { createPlant, tagPhoto } from '../support/test-plants.js';
 import { useTestServer } from '../support/use-test-server.js';
 
 const LONDON = { lat: 51.5, lon: 0 };
@@ -57,6 +58,22 @@ describe('GET /zones/:id/heatmaps', () => {
         isRoughEstimate: true,
         roughEstimateReason: 'mixed_viewpoints',
       },
+    ]);
+  });
+
+  it('flags no plant on a rough estimate', async () => {
+    const sampledZone = await createSampledZone(server, createUploads(), LONDON);
+    const { client, zone, photos } = sampledZone;
+    await tagPhoto(
+      client,
+      await createPlant(client, { zoneId: zone.id, speciesId: 'rosa' }),
+      photos[4],
+    );
+
+    const { items } = await computeHeatmaps(server, sampledZone);
+
+    expect(items[0].plants).toMatchObject([
+      { lightNeed: 'full', category: 'shade', isInWrongLight: false },
     ]);
   });
 
