@@ -13,6 +13,8 @@ import { TimelapsesRepository, type TimelapseChanges } from './timelapses.reposi
 import { TooFewFramesError } from './too-few-frames.error.js';
 import { createVideo, type LoadedFrame } from './video/create-video.js';
 
+const FRAMES_PER_PROGRESS_UPDATE = 4;
+
 /** Runs one attempt of an export job and records its outcome. */
 @Injectable()
 export class TimelapseExportService implements OnModuleInit {
@@ -76,7 +78,9 @@ export class TimelapseExportService implements OnModuleInit {
 
   private async *loadFrames(timelapse: Timelapse, frames: Frame[]): AsyncGenerator<LoadedFrame> {
     for (const [index, frame] of frames.entries()) {
-      await this.updateAttempt(timelapse, { progress: index / frames.length });
+      if (index % FRAMES_PER_PROGRESS_UPDATE === 0) {
+        await this.updateAttempt(timelapse, { progress: index / frames.length });
+      }
       const jpeg = await this.framesService.readPhoto(timelapse.userId, frame.photoId);
       if (jpeg) yield { ...frame, jpeg };
     }

@@ -45,7 +45,7 @@ export const timelapses = pgTable(
     attemptCount: integer().notNull().default(0),
     artefactId: uuid().references(() => artefacts.id, { onDelete: 'cascade' }),
     createdAt: instantColumn().notNull(),
-    /** Also the heartbeat: a running export writes it for every frame. */
+    /** Also the heartbeat: a running export writes it every few frames. */
     updatedAt: instantColumn().notNull(),
   },
   (table) => [

@@ -33,7 +33,7 @@ export interface Video extends Size {
 export async function createVideo(request: VideoRequest): Promise<Video> {
   const { plan, loadedFrames, fps, showDate, signal } = request;
   const size = chooseCanvasSize(plan.frames, plan.aspectRatio);
-  // FFmpeg scales a JPEG without converting it to RGB and back, which saves a third of the CPU time.
+  // FFmpeg scales a JPEG without converting it to RGB and back, which takes far less CPU time.
   const canUseJpegs =
     !showDate && plan.frames.every((frame) => isWholePhoto(frame, plan.aspectRatio));
   const dates: string[] = [];

@@ -20,12 +20,14 @@ export function encodeMp4(
     inputFormat === 'jpeg'
       ? ['-f', 'image2pipe', '-codec:v', 'mjpeg']
       : ['-f', 'rawvideo', '-pixel_format', 'rgb24', '-video_size', `${size.width}x${size.height}`],
-    ['-framerate', `${fps}`, '-i', 'pipe:0'],
+    ['-threads', '1', '-framerate', `${fps}`, '-i', 'pipe:0'],
     ['-filter:v', `scale=${size.width}:${size.height}:out_range=tv,setsar=1,format=yuv420p`],
-    // This CRF gives `superfast` the quality of x264's defaults, in a somewhat larger file.
-    ['-codec:v', 'libx264', '-preset', 'superfast', '-crf', '21'],
-    // Each thread holds frames, so fixed counts bound memory on a machine with many cores.
-    ['-threads', '2', '-filter_threads', '1'],
+    ['-codec:v', 'libx264', '-preset', 'superfast', '-crf', '22.5'],
+    // The preset lacks macroblock-tree rate control; noisy photos then take over twice the bytes.
+    // B-frames gain nothing between photos that were taken days apart.
+    ['-x264-params', 'mbtree=1:rc-lookahead=5:bframes=0'],
+    // One thread uses the least CPU time and memory, and leaves the other cores to requests.
+    ['-threads', '1', '-filter_threads', '1'],
     // JPEG's colour matrix is BT.601. Without these tags, players assume BT.709 and shift greens.
     ['-colorspace', 'smpte170m', '-color_primaries', 'bt709', '-color_trc', 'iec61966-2-1'],
     // Puts the index first, as `-movflags faststart` does, without reopening the unlinked output.

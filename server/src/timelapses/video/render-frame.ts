@@ -10,7 +10,7 @@ import {
   type SimilarityTransform,
   type Size,
 } from '../../alignment/similarity-transform.js';
-import { createRgbImage } from './rgb-image.js';
+import { applyGain, createRgbImage } from './rgb-image.js';
 
 /** Bicubic interpolation reads this far around each sample. */
 const INTERPOLATION_RADIUS_PX = 2;
@@ -42,11 +42,12 @@ export async function renderFrame(frame: RenderableFrame, canvas: Size): Promise
   const warped = await warpImage(createRgbImage(regionPixels, region), region, regionTransform)
     .raw()
     .toBuffer({ resolveWithObject: true });
-  return createRgbImage(warped.data, warped.info)
+  const pixels = await createRgbImage(warped.data, warped.info)
     .extract({ left: 0, top: 0, ...canvas })
-    .linear(frame.brightnessGain)
     .raw()
     .toBuffer();
+  await applyGain(pixels, frame.brightnessGain);
+  return pixels;
 }
 
 /** Maps photo pixels to canvas pixels, both measured from the top left corner. */

@@ -32,12 +32,12 @@ describe('runFfmpeg', () => {
     expect(output.toString()).toBe('first second');
   });
 
-  it('runs FFmpeg at the lowest priority', async () => {
+  it('runs FFmpeg at low priority', async () => {
     const readPriority = vi.fn(() => getPriority(latestChild.pid));
 
     await runFfmpeg(COPY_OPTIONS, generateInput(readPriority), signal);
 
-    expect(readPriority).toHaveReturnedWith(19);
+    expect(readPriority).toHaveReturnedWith(10);
   });
 
   it('has no temporary file that a killed server could leave behind', async () => {

@@ -3,13 +3,13 @@ import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { open, unlink, type FileHandle } from 'node:fs/promises';
-import { constants, setPriority, tmpdir } from 'node:os';
+import { constants, getPriority, setPriority, tmpdir } from 'node:os';
 import path from 'node:path';
 import { text } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 
 /**
- * Runs FFmpeg at the lowest priority with `input` on its standard input, and returns the output
+ * Runs FFmpeg at low priority with `input` on its standard input, and returns the output
  * file's content. `options` are all arguments but the output path.
  */
 export async function runFfmpeg(
@@ -45,7 +45,8 @@ async function runProcess(
   });
   await once(child, 'spawn');
   assert(child.pid && child.stdin && child.stderr);
-  setPriority(child.pid, constants.priority.PRIORITY_LOW);
+  // Nice 10 lets requests go first. At nice 19, an export on a busy machine would time out.
+  setPriority(child.pid, Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
   // A failure of `input` closes the pipe, so the process ends in every case.
   const [[inputResult], errorOutput] = await Promise.all([
