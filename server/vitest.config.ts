@@ -1,14 +1,8 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
 
-function defineDatabaseProject(name: string): TestProjectConfiguration {
-  return {
-    extends: true,
-    test: {
-      name,
-      include: [`test/${name}/**/*.spec.ts`],
-      globalSetup: 'test/support/global-setup.ts',
-    },
-  };
+function defineDirectoryProject(name: string, globalSetup: string): TestProjectConfiguration {
+  return { extends: true, test: { name, include: [`test/${name}/**/*.spec.ts`], globalSetup } };
 }
 
 export default defineConfig({
@@ -16,14 +10,14 @@ export default defineConfig({
     // Worker threads load their TypeScript files outside Vite.
     execArgv: ['--import', '@swc-node/register/esm-register'],
     // Each file opens its own connection pools; PostgreSQL allows 100 connections by default.
-    maxWorkers: 3,
+    maxWorkers: Math.min(3, availableParallelism()),
     testTimeout: 120_000,
     hookTimeout: 180_000,
     projects: [
       { extends: true, test: { name: 'rules', include: ['{src,dev,scripts}/**/*.spec.ts'] } },
-      defineDatabaseProject('api'),
-      defineDatabaseProject('samples'),
-      defineDatabaseProject('deployment'),
+      defineDirectoryProject('api', 'test/support/global-setup.ts'),
+      defineDirectoryProject('samples', 'test/support/global-setup.ts'),
+      defineDirectoryProject('deployment', 'test/support/production-build.ts'),
     ],
   },
 });
