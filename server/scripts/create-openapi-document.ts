@@ -1,8 +1,15 @@
-import type { INestApplication } from '@nestjs/common';
+import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule, type OpenAPIObject } from '@nestjs/swagger';
+import { createDevelopmentConfig } from '../dev/development-config.js';
+import { AppModule } from '../src/app.module.js';
 import { apiErrorSchema } from '../src/http/api-error.js';
 
-export function createOpenApiDocument(app: INestApplication): OpenAPIObject {
+export async function createOpenApiDocument(): Promise<OpenAPIObject> {
+  // Preview mode constructs no provider, so no database is needed.
+  const app = await NestFactory.create(AppModule.forRoot(createDevelopmentConfig({})), {
+    preview: true,
+    logger: ['error'],
+  });
   const baseDocument = new DocumentBuilder()
     .setTitle('Yardlapse API')
     .setVersion('1.0.0')

@@ -1,4 +1,5 @@
 import { Body, Controller, Delete, HttpStatus, Ip, Post } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import { EmptyResponse, JsonResponse } from '../http/route.decorators.js';
 import { CurrentSession, PublicRoute, type ActiveSession } from '../http/session.decorators.js';
 import {
@@ -30,6 +31,7 @@ export class AuthController {
 
   @Post('session')
   @PublicRoute()
+  @ApiBody({ required: false })
   @JsonResponse(sessionSchema, HttpStatus.CREATED)
   createSession(
     @Body({ schema: sessionRequestSchema.optional() }) request: SessionRequest | undefined,

@@ -4,7 +4,10 @@ import { userSchema } from '../users/users.dto.js';
 
 export const emailSchema = z.preprocess(
   (value) => (typeof value === 'string' ? value.trim().toLowerCase() : value),
-  z.email().max(254),
+  z
+    .email()
+    .max(254)
+    .refine((email) => email.indexOf('@') <= 64, 'must have at most 64 characters before @'),
 );
 
 /** People type or paste a code as "123 456" or "123-456". */

@@ -66,6 +66,7 @@ export const boxSchema = z
     (box) => Math.max(box.x + box.width, box.y + box.height) <= 1 + BOX_EDGE_TOLERANCE,
     'must lie inside the photo: x + width and y + height must be at most 1',
   )
-  .meta({ id: 'Box' });
+  // Requests share this component with responses, whose schemas forbid unknown properties.
+  .meta({ id: 'Box', additionalProperties: undefined });
 
 export type Box = z.infer<typeof boxSchema>;

@@ -83,14 +83,16 @@ describe('signing in by email', () => {
     expect(response.status).toBe(201);
   });
 
-  it.each(['ann', 'ann@example.com, bob@example.com', 'ann@example.com\r\nBcc: bob@example.com'])(
-    'refuses the address %j',
-    async (email) => {
-      const response = await requestCode(email);
+  it.each([
+    'ann',
+    `${'a'.repeat(65)}@example.com`,
+    'ann@example.com, bob@example.com',
+    'ann@example.com\r\nBcc: bob@example.com',
+  ])('refuses the address %j', async (email) => {
+    const response = await requestCode(email);
 
-      expect(response.body).toMatchObject({ statusCode: 400, code: 'validation_failed' });
-    },
-  );
+    expect(response.body).toMatchObject({ statusCode: 400, code: 'validation_failed' });
+  });
 
   it('reports mail that the SMTP server refuses', async () => {
     const response = await requestCode('ann@mailbox.invalid');
