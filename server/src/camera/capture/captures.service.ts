@@ -1,4 +1,5 @@
 import { Injectable, Logger } from '@nestjs/common';
+import pLimit from 'p-limit';
 import { getLocalDate } from '../../care-tasks/calendar-dates.js';
 import { Clock } from '../../clock/clock.js';
 import { addMilliseconds } from '../../clock/durations.js';
@@ -19,6 +20,8 @@ class ObsoleteCaptureError extends Error {}
 @Injectable()
 export class CapturesService {
   private readonly logger = new Logger(CapturesService.name);
+  /** Downloads overlap, but storing one photo at a time leaves the event loop free for the API. */
+  private readonly limitStores = pLimit(1);
 
   constructor(
     private readonly database: Database,
@@ -70,11 +73,13 @@ export class CapturesService {
       );
     }
     signal.throwIfAborted();
-    await this.photosService.createPhoto(
-      { id: userId, timeZone },
-      { zoneId, source: 'camera', takenAt: takenAt.toISOString() },
-      bytes,
-      (transaction, photo) => this.recordSuccess(transaction, link, photo),
+    await this.limitStores(() =>
+      this.photosService.createPhoto(
+        { id: userId, timeZone },
+        { zoneId, source: 'camera', takenAt: takenAt.toISOString() },
+        bytes,
+        (transaction, photo) => this.recordSuccess(transaction, link, photo),
+      ),
     );
   }
 
