@@ -15,7 +15,9 @@ const ZONE_MEDIAN_WEIGHT = 0.02;
  * Under auto-exposure, a shadow at noon looks like a patch of sun at all other times. Both fit the
  * samples, but only the true surface is free of the shadow's edge, so the smoother one wins.
  */
-const ROUGHNESS_WEIGHT = 0.5;
+const SURFACE_ROUGHNESS_WEIGHT = 0.5;
+/** Edges in the light cost too; otherwise dark shrubs would pass for permanent shadows. */
+const LIGHT_ROUGHNESS_WEIGHT = 0.4;
 
 /**
  * Estimates each point's log brightness in shade: its surface colour. The fit finds only a local
@@ -24,10 +26,7 @@ const ROUGHNESS_WEIGHT = 0.5;
 export function estimateSurface(samples: LightSample[]): number[] {
   const fits = listStartingSurfaces(samples).map((start) => {
     const surface = fitSurface(samples, start);
-    return {
-      surface,
-      cost: getFitError(samples, surface) + ROUGHNESS_WEIGHT * getRoughness(surface),
-    };
+    return { surface, cost: getCost(samples, surface) };
   });
   return sortBy(fits, ['cost'])[0].surface;
 }
@@ -90,13 +89,15 @@ function fitPoint(readings: { ifShaded: number; ifLit: number }[], zoneMedian: n
   return candidates[errors.indexOf(Math.min(...errors))];
 }
 
-function getFitError(samples: LightSample[], surface: number[]): number {
-  const errors = samples.flatMap((sample) => {
+function getCost(samples: LightSample[], surface: number[]): number {
+  const sampleCosts = samples.map((sample) => {
     const { light, levels } = correctSample(sample, surface);
-    const { shade, sun } = levels;
-    return light.map((value) => Math.min(Math.abs(value - shade), Math.abs(value - sun)));
+    const errors = light.map((value) =>
+      Math.min(Math.abs(value - levels.shade), Math.abs(value - levels.sun)),
+    );
+    return getFiniteMean(errors) + LIGHT_ROUGHNESS_WEIGHT * getRoughness(light);
   });
-  return getFiniteMean(errors);
+  return getFiniteMean(sampleCosts) + SURFACE_ROUGHNESS_WEIGHT * getRoughness(surface);
 }
 
 function getRoughness(values: number[]): number {
