@@ -10,7 +10,7 @@ import {
   type SimilarityTransform,
   type Size,
 } from '../../alignment/similarity-transform.js';
-import { applyGain, createRgbImage } from './rgb-image.js';
+import { applyGain, createRgbImage, cropToTopLeft } from './rgb-image.js';
 
 /** Bicubic interpolation reads this far around each sample. */
 const INTERPOLATION_RADIUS_PX = 2;
@@ -36,16 +36,12 @@ export async function renderFrame(frame: RenderableFrame, canvas: Size): Promise
   const region = getSourceRegion(transform, canvas);
   const regionTransform = composeTransforms(createTranslation(region.left, region.top), transform);
 
-  // sharp orders a pipeline as extract, affine, extend; the reverse order takes three pipelines.
-  const photo = sharp(frame.jpeg).resize({ ...size, fit: 'fill' });
-  const regionPixels = await extractPaddedRegion(photo, size, region).raw().toBuffer();
-  const warped = await warpImage(createRgbImage(regionPixels, region), region, regionTransform)
+  const source = await extractPaddedRegion(frame, size, region);
+  const warped = await warpImage(source, region, regionTransform)
     .raw()
     .toBuffer({ resolveWithObject: true });
-  const pixels = await createRgbImage(warped.data, warped.info)
-    .extract({ left: 0, top: 0, ...canvas })
-    .raw()
-    .toBuffer();
+  // The remaining steps work in place, because each new frame buffer hastens a full garbage collection.
+  const pixels = cropToTopLeft(warped.data, warped.info.width, canvas);
   await applyGain(pixels, frame.brightnessGain);
   return pixels;
 }
@@ -75,14 +71,24 @@ function getSourceRegion(transform: SimilarityTransform, canvas: Size): Region {
 }
 
 /** Repeats the edge pixels where `region` leaves the image, which would otherwise read as black. */
-function extractPaddedRegion(image: Sharp, size: Size, region: Region): Sharp {
+async function extractPaddedRegion(
+  frame: RenderableFrame,
+  size: Size,
+  region: Region,
+): Promise<Sharp> {
   const padding = {
     left: Math.max(0, -region.left),
     top: Math.max(0, -region.top),
     right: Math.max(0, region.left + region.width - size.width),
     bottom: Math.max(0, region.top + region.height - size.height),
   };
-  return image
+  const isInsidePhoto = Object.values(padding).every((length) => length === 0);
+  const isResized = size.width !== frame.width || size.height !== frame.height;
+  if (isInsidePhoto && !isResized) return sharp(frame.jpeg).extract(region);
+
+  // Sharing a pipeline with `affine`, `extend` would run last and `resize` would misreport the size.
+  const padded = sharp(frame.jpeg)
+    .resize({ ...size, fit: 'fill' })
     .extract({
       left: region.left + padding.left,
       top: region.top + padding.top,
@@ -90,6 +96,7 @@ function extractPaddedRegion(image: Sharp, size: Size, region: Region): Sharp {
       height: region.height - padding.top - padding.bottom,
     })
     .extend({ ...padding, extendWith: 'copy' });
+  return createRgbImage(await padded.raw().toBuffer(), region);
 }
 
 /** Applies `transform`, with the origin of its target at the top left corner of the output. */

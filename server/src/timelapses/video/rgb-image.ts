@@ -10,6 +10,16 @@ export function createRgbImage(pixels: Buffer, { width, height }: Size): Sharp {
   return sharp(pixels, { raw: { width, height, channels: RGB_CHANNEL_COUNT } });
 }
 
+/** Crops in place, and returns the part of `pixels` that holds the result. */
+export function cropToTopLeft(pixels: Buffer, sourceWidth: number, size: Size): Buffer {
+  const bytesPerRow = size.width * RGB_CHANNEL_COUNT;
+  for (let row = 0; row < size.height; row++) {
+    const sourceStart = row * sourceWidth * RGB_CHANNEL_COUNT;
+    pixels.copyWithin(row * bytesPerRow, sourceStart, sourceStart + bytesPerRow);
+  }
+  return pixels.subarray(0, size.height * bytesPerRow);
+}
+
 /** Multiplies `pixels` in place. A lookup table takes half the CPU time of sharp's `linear`. */
 export async function applyGain(pixels: Buffer, gain: number): Promise<void> {
   const table = Uint8ClampedArray.from({ length: 256 }, (_, value) => value * gain);
