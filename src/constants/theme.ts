@@ -31,7 +31,7 @@ export const overlayColors = {
   faintText: 'rgba(255, 255, 255, 0.35)',
   alert: '#D32F2F',
   denseScrim: 'rgba(0, 0, 0, 0.8)',
-  transparentScrim: 'rgba(0, 0, 0, 0)',
+  lightScrim: 'rgba(0, 0, 0, 0.25)',
   backdrop: '#000000',
   selection: '#FFD54F',
 } as const;

@@ -11,10 +11,14 @@ import { useServices } from './ServicesContext';
 
 const NetworkContext = createContext(true);
 
+function subscribeToOnlineState(listener: () => void): () => void {
+  return onlineManager.subscribe(listener);
+}
+
 /** Feeds connectivity and foregrounding to TanStack Query, whose managers the queue also follows. */
 export function NetworkProvider({ children }: PropsWithChildren): ReactElement {
   const { system } = useServices();
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOnline = useSyncExternalStore(subscribeToOnlineState, () => onlineManager.isOnline());
 
   useEffect(() => {
     onlineManager.setEventListener(system.subscribeToConnectivity);

@@ -45,11 +45,11 @@ export const zoneFormSchema = z
   })
   .refine(({ lat, lon }) => lat !== null || lon === null, {
     path: ['lat'],
-    message: 'Add the latitude too.',
+    error: 'Add the latitude too.',
   })
   .refine(({ lat, lon }) => lon !== null || lat === null, {
     path: ['lon'],
-    message: 'Add the longitude too.',
+    error: 'Add the longitude too.',
   });
 
 export type ZoneFormInput = z.input<typeof zoneFormSchema>;

@@ -20,9 +20,8 @@ export function formatSunHours(hours: number): string {
 }
 
 export function formatTemperature(celsius: number, units: User['units']): string {
-  return units === 'metric'
-    ? `${Math.round(celsius)}\u00A0°C`
-    : `${Math.round(celsius * 1.8 + 32)}\u00A0°F`;
+  const [degrees, symbol] = units === 'metric' ? [celsius, '°C'] : [celsius * 1.8 + 32, '°F'];
+  return `${Math.round(degrees)}\u00A0${symbol}`.replace('-', '−');
 }
 
 export function formatRainfall(millimetres: number, units: User['units']): string {

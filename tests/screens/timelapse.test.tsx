@@ -24,17 +24,15 @@ async function openBuilder() {
     brightnessGain: 1,
   }));
   mockApi.onGet('/zones/zone-1/photos').reply(200, toPage([createPhoto()]));
-  mockApi
-    .onGet('/timelapses/frames')
-    .reply(
-      200,
-      toPage(frames, {
-        aspectRatio: 4 / 3,
-        darkFrameCount: 0,
-        firstPhotoDate: '2026-06-01',
-        lastPhotoDate: '2026-06-02',
-      }),
-    );
+  mockApi.onGet('/timelapses/frames').reply(
+    200,
+    toPage(frames, {
+      aspectRatio: 4 / 3,
+      darkFrameCount: 0,
+      firstPhotoDate: '2026-06-01',
+      lastPhotoDate: '2026-06-02',
+    }),
+  );
   mockApi
     .onPost('/timelapses')
     .reply(201, { id: 'timelapse-1', state: 'running', progress: 0.4, artefactId: null });

@@ -1,5 +1,6 @@
 import 'react-native-gesture-handler/jestSetup';
-import { configure } from '@testing-library/react-native';
+import { notifyManager } from '@tanstack/react-query';
+import { act, configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -27,5 +28,6 @@ jest.mock('react-content-loader/native', () => ({
 }));
 
 setUpTests();
+notifyManager.setNotifyFunction((notify) => void act(notify));
 configure({ asyncUtilTimeout: 30_000 });
 afterEach(() => jest.clearAllMocks());

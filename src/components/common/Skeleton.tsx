@@ -21,7 +21,13 @@ export function Skeleton({ blockHeight, blockCount }: SkeletonProps): ReactEleme
         foregroundColor={colors.border}
       >
         {Array.from({ length: blockCount }, (_, index) => (
-          <Rect key={index} y={index * stride} width="100%" height={blockHeight} rx={radii.card} />
+          <Rect
+            key={index}
+            transform={`translate(0 ${index * stride})`}
+            width="100%"
+            height={blockHeight}
+            rx={radii.card}
+          />
         ))}
       </ContentLoader>
     </View>

@@ -91,6 +91,7 @@ export function PhotosTab({ zoneId }: { zoneId: string }): ReactElement {
             icon="image-multiple-outline"
             title="Choose from library"
             description="Older photos keep their dates"
+            isLoading={photoImport.isPending}
             onPress={photoImport.startImport}
           />
         </BottomSheet>

@@ -34,16 +34,17 @@ export function PlantForm({ plant }: { plant: Plant }): ReactElement {
   const [commonName, zoneId] = useWatch({ control, name: ['commonName', 'zoneId'] });
   const allowExit = useDiscardGuard(formState.isDirty);
   const updatePlant = useUpdatePlant(plant.id);
-  // Closes the plant's detail screen too.
-  const deletePlant = useDeletePlant(plant, () => closeScreens(2));
-  const submitForm = handleSubmit((changes) =>
-    updatePlant.mutate(changes, { onSuccess: () => closeScreens(1) }),
-  );
 
   function closeScreens(screenCount: number): void {
     allowExit();
     navigation.pop(screenCount);
   }
+
+  // Closes the plant's detail screen too.
+  const deletePlant = useDeletePlant(plant, () => closeScreens(2));
+  const submitForm = handleSubmit((changes) =>
+    updatePlant.mutate(changes, { onSuccess: () => closeScreens(1) }),
+  );
 
   function changeSpecies(choice: SpeciesChoice): void {
     setValue('speciesId', choice.speciesId, { shouldDirty: true });

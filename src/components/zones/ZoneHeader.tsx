@@ -34,14 +34,14 @@ export function ZoneHeader({ zone }: { zone: Zone | undefined }): ReactElement {
     MAX_HEIGHT,
     useWindowDimensions().height * WINDOW_HEIGHT_FRACTION + top,
   );
-  const { scrim, transparentScrim, denseScrim } = overlayColors;
+  const { scrim, lightScrim, denseScrim } = overlayColors;
   return (
     <View style={[styles.header, { minHeight, paddingTop: top + spacing.sm }]}>
       <LightStatusBar />
       {zone && <ZoneCover zone={zone} />}
       <LinearGradient
-        colors={[scrim, transparentScrim, denseScrim]}
-        locations={[0, 0.35, 1]}
+        colors={[scrim, lightScrim, denseScrim]}
+        locations={[0, 0.3, 0.9]}
         style={StyleSheet.absoluteFill}
       />
       <Row style={styles.buttons}>
@@ -61,7 +61,7 @@ export function ZoneHeader({ zone }: { zone: Zone | undefined }): ReactElement {
             variant="title"
             color="overlay"
             role="heading"
-            numberOfLines={2}
+            numberOfLines={1}
             maxFontSizeMultiplier={1.3}
           >
             {zone.name}

@@ -8,6 +8,7 @@ import { formatCount } from '@/utils/formatting';
 
 export interface PhotoImport {
   progress: { doneCount: number; totalCount: number } | null;
+  isPending: boolean;
   outcomes: ImportOutcome[];
   startImport: () => void;
   dismissOutcomes: () => void;
@@ -19,7 +20,7 @@ export function usePhotoImport(zoneId: string, onPickerClosed?: () => void): Pho
   const { photoImporter } = useAccount();
   const [progress, setProgress] = useState<PhotoImport['progress']>(null);
 
-  const { data, mutate, reset } = useMutation({
+  const { data, isPending, mutate, reset } = useMutation({
     mutationFn: async () => {
       const photos = await photoSource.pickPhotos().finally(onPickerClosed);
       const outcomes: ImportOutcome[] = [];
@@ -34,5 +35,5 @@ export function usePhotoImport(zoneId: string, onPickerClosed?: () => void): Pho
     onSettled: () => setProgress(null),
   });
 
-  return { progress, outcomes: data ?? [], startImport: mutate, dismissOutcomes: reset };
+  return { progress, isPending, outcomes: data ?? [], startImport: mutate, dismissOutcomes: reset };
 }

@@ -1,4 +1,5 @@
 import {
+  getExpoPushTokenAsync,
   getLastNotificationResponse,
   getPermissionsAsync,
   scheduleNotificationAsync,
@@ -14,7 +15,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationChannelAsync: jest.fn(),
   AndroidImportance: {},
   getPermissionsAsync: jest.fn(),
-  getExpoPushTokenAsync: async () => ({ data: 'ExponentPushToken[1]' }),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[1]' })),
   scheduleNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
@@ -43,6 +44,13 @@ it.each([
   },
 );
 
+it('has no push token on a phone that cannot register', async () => {
+  Constants.expoConfig.extra = { eas: { projectId: 'project-1' } };
+  jest.mocked(getExpoPushTokenAsync).mockRejectedValueOnce({ code: 'E_REGISTRATION_FAILED' });
+
+  expect(await expoNotifications.getPushToken()).toBeNull();
+});
+
 it('shows a local notification at once, in the alerts channel on Android', async () => {
   await expoNotifications.showNotification({ title: 'Basil', body: 'Frost', plantId: 'plant-1' });
 
@@ -53,11 +61,9 @@ it('shows a local notification at once, in the alerts channel on Android', async
 });
 
 it('reports the tap that launched the app', () => {
-  jest
-    .mocked(getLastNotificationResponse)
-    .mockReturnValueOnce({
-      notification: { request: { content: { data: { plantId: 'plant-1' } } } },
-    });
+  jest.mocked(getLastNotificationResponse).mockReturnValueOnce({
+    notification: { request: { content: { data: { plantId: 'plant-1' } } } },
+  });
   const listener = jest.fn();
 
   expoNotifications.subscribeToTaps(listener);

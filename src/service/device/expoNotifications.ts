@@ -6,6 +6,10 @@ import type { NotificationPermission, NotificationService } from './types';
 
 /** The server names the same channel in its pushes. */
 const ANDROID_CHANNEL_ID = 'alerts';
+const TRANSIENT_TOKEN_ERRORS: unknown[] = [
+  'ERR_NOTIFICATIONS_NETWORK_ERROR',
+  'ERR_NOTIFICATIONS_SERVER_ERROR',
+];
 
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
@@ -46,7 +50,15 @@ export const expoNotifications: NotificationService = {
 
   async getPushToken() {
     await createAndroidChannel();
-    return canReceivePush() ? (await Notifications.getExpoPushTokenAsync()).data : null;
+    if (!canReceivePush()) return null;
+    try {
+      return (await Notifications.getExpoPushTokenAsync()).data;
+    } catch (error) {
+      // After a transient error the server keeps the token that it has.
+      if (TRANSIENT_TOKEN_ERRORS.includes((error as { code?: string }).code)) throw error;
+      // The phone cannot register, for example because it has no Google Play services.
+      return null;
+    }
   },
 
   async showNotification({ title, body, plantId }) {
