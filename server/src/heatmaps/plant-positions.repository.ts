@@ -72,7 +72,9 @@ export class PlantPositionsRepository {
       .where(
         and(
           eq(plantPhotos.plantId, plants.id),
-          eq(photoAlignments.viewpointId, background.viewpointId),
+          // The subquery hides the viewpoint index from the planner, which would otherwise read all
+          // of the viewpoint's photos for each plant instead of starting at its newest tag.
+          sql`(select ${eq(photoAlignments.viewpointId, background.viewpointId)})`,
         ),
       )
       .orderBy(desc(plantPhotos.takenAt), desc(plantPhotos.photoId))
