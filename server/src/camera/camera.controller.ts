@@ -10,6 +10,7 @@ import {
   Query,
   StreamableFile,
 } from '@nestjs/common';
+import { ApiBody } from '@nestjs/swagger';
 import type { PageRequest } from '../database/keyset.js';
 import type { User } from '../database/schema/users.js';
 import { MediaResponse } from '../http/media-response.js';
@@ -59,6 +60,7 @@ export class CameraController {
 
   @Post('link')
   @UserRateLimit(RING_REQUESTS)
+  @ApiBody({ required: false })
   @JsonResponse(cameraConnectionSchema)
   linkCameraAccount(
     @CurrentUser() user: User,

@@ -2,6 +2,7 @@ import { Body, Controller, Get, Ip, Post, UseGuards } from '@nestjs/common';
 import { ApiConsumes } from '@nestjs/swagger';
 import { JsonResponse } from '../../http/route.decorators.js';
 import { PublicRoute } from '../../http/session.decorators.js';
+import { getClientNetwork } from '../../rate-limits/client-network.js';
 import { RateLimiter, type RateLimit } from '../../rate-limits/rate-limiter.js';
 import { AccountLinkingService } from '../accounts/account-linking.service.js';
 import {
@@ -44,7 +45,7 @@ export class RingCallbacksController {
     @Body({ schema: tokenExchangeSchema }) { code }: TokenExchange,
     @Ip() clientAddress: string,
   ): Promise<Acknowledgement> {
-    await this.rateLimiter.consumeRequest(EXCHANGES_PER_CLIENT, clientAddress);
+    await this.rateLimiter.consumeRequest(EXCHANGES_PER_CLIENT, getClientNetwork(clientAddress));
     await this.linkingService.exchangeCode(code);
     return ACKNOWLEDGEMENT;
   }

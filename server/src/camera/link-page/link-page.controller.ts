@@ -11,7 +11,7 @@ import {
   Query,
   UseFilters,
 } from '@nestjs/common';
-import { ApiConsumes, ApiOkResponse } from '@nestjs/swagger';
+import { ApiConsumes, ApiDefaultResponse, ApiOkResponse } from '@nestjs/swagger';
 import { PublicRoute } from '../../http/session.decorators.js';
 import { RING_CALLBACK_PATHS } from '../callbacks/ring-callbacks.dto.js';
 import { accountClaimSchema, type AccountClaim } from '../camera.dto.js';
@@ -21,13 +21,12 @@ import { LinkPageService } from './link-page.service.js';
 import { PAGE_HEADERS } from './page-layout.js';
 
 function HtmlResponse(): MethodDecorator {
+  const content = { 'text/html': { schema: { type: 'string' } } };
   return applyDecorators(
     HttpCode(HttpStatus.OK),
     ...Object.entries(PAGE_HEADERS).map(([name, value]) => Header(name, value)),
-    ApiOkResponse({
-      description: 'The page',
-      content: { 'text/html': { schema: { type: 'string' } } },
-    }),
+    ApiOkResponse({ description: 'The page', content }),
+    ApiDefaultResponse({ description: 'A page that explains the error', content }),
   );
 }
 
