@@ -406,7 +406,7 @@ CREATE INDEX "photos_zone_index" ON "photos" USING btree ("zone_id","taken_at","
 CREATE INDEX "photos_user_index" ON "photos" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "plant_photos_photo_index" ON "plant_photos" USING btree ("photo_id");--> statement-breakpoint
 CREATE INDEX "plants_zone_index" ON "plants" USING btree ("zone_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "plants_user_index" ON "plants" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "plants_user_index" ON "plants" USING btree ("user_id","id");--> statement-breakpoint
 CREATE INDEX "species_category_index" ON "species" USING btree ("category") WHERE category is not null;--> statement-breakpoint
 CREATE INDEX "species_names_name_index" ON "species_names" USING btree ("name" text_pattern_ops);--> statement-breakpoint
 CREATE INDEX "species_names_trigram_index" ON "species_names" USING gin ("name" gin_trgm_ops);--> statement-breakpoint
