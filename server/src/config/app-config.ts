@@ -7,8 +7,8 @@ const BUNDLED_MODEL_DIRECTORY = fileURLToPath(new URL('../../models', import.met
 
 const settingsSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
-  // Each of the three job pools keeps one connection for notifications.
-  DATABASE_POOL_SIZE: z.coerce.number().int().min(5).default(20),
+  // Job notifications keep three connections, and Ring token rotations up to six more.
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(10).default(20),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65535).default(3000),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
