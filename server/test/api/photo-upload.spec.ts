@@ -89,8 +89,13 @@ describe('a stored photo', () => {
     },
   );
 
-  it('is converted to sRGB from a Display P3 HEIC file', async () => {
-    const [red, green, blue] = await (await storeImage(heic)).raw().toBuffer();
+  it.each([
+    ['HEIC', () => heic],
+    ['JPEG', () => sharp(jpeg).withIccProfile('p3').toBuffer()],
+  ])('is converted to sRGB from a Display P3 %s file', async (_format, createFile) => {
+    const image = await storeImage(await createFile());
+
+    const [red, green, blue] = await image.raw().toBuffer();
 
     expect(Math.hypot(red - 74, green - 143, blue - 60)).toBeLessThan(6);
   });

@@ -14,13 +14,12 @@ const server = useTestServer();
 
 describe('authentication', () => {
   async function listRoutesThatAdmit(headers: Record<string, string>) {
+    const agent = supertest.agent(server.url).set(headers);
     const routes = listRoutes(server.app);
     const responses = await Promise.all(
       routes.map((route) => {
         const [method, path] = route.split(' ');
-        return supertest(server.url)
-          [method.toLowerCase()](path.replace(/:\w+/g, randomUUID()))
-          .set(headers);
+        return agent[method.toLowerCase()](path.replace(/:\w+/g, randomUUID()));
       }),
     );
     return routes.filter((_route, index) => responses[index].body.code !== 'invalid_session');
