@@ -6,7 +6,7 @@ import {
 } from 'axios';
 import type {
   PathsWithMethod,
-  RequestBodyJSON,
+  OperationRequestBodyContent,
   SuccessResponseJSON,
 } from 'openapi-typescript-helpers';
 import type { ApiError, paths } from '@/types/api.generated';
@@ -24,7 +24,7 @@ type Operation<M extends Method, Path extends keyof paths> = NonNullable<paths[P
 interface RequestOptions<M extends Method, Path extends keyof paths> {
   path?: Operation<M, Path>['parameters']['path'];
   query?: Operation<M, Path>['parameters']['query'];
-  body?: RequestBodyJSON<Operation<M, Path>>;
+  body?: OperationRequestBodyContent<Operation<M, Path>>;
   /** Sent as multipart/form-data. */
   form?: Record<string, string | Blob | undefined>;
 }

@@ -27,7 +27,7 @@ export class HttpCameraService implements CameraService {
   }
 
   async startConnection(): Promise<string> {
-    return (await this.http.sendRequest('post', '/camera/link', { body: {} })).connectUrl;
+    return (await this.http.sendRequest('post', '/camera/link')).connectUrl;
   }
 
   disconnectAccount(): Promise<void> {
