@@ -5,13 +5,15 @@ import { evaluateRamp, type RampRange } from './linear-ramp.js';
 /** How much a yellow leaf counts, where a brown one counts 1. */
 const YELLOW_SEVERITY = 0.6;
 /** Added to the measured leaf area, so that a few brown pixels beside a flower decide nothing. */
-const PRIOR_HEALTHY_AREA = 0.03;
+const PRIOR_HEALTHY_AREA = 0.01;
 // Both ramps read the discoloured share of the foliage.
-const COLOUR_RAMP: RampRange = [0.65, 0.03];
-const LIVING_LEAVES_RAMP: RampRange = [0.55, 0.25];
-const MIN_FOLIAGE_AREA = 0.03;
-const MIN_NON_PLANT_PROBABILITY = 0.7;
+const COLOUR_RAMP: RampRange = [0.55, 0.03];
+const LIVING_LEAVES_RAMP: RampRange = [0.5, 0.25];
+/** Moss or a colour cast makes a few per cent of bare ground green. */
+const MIN_FOLIAGE_AREA = 0.06;
+const MIN_NON_PLANT_PROBABILITY = 0.9;
 
+/** A close-up of a flower has no foliage either, so the model must also see no plant. */
 export function hasNoFoliage(
   { green, yellow, brown }: FoliageAreas,
   nonPlantProbability: number,
