@@ -25,7 +25,7 @@ const RETAKES = {
   'halved in resolution': (image, { width }) => image.resize(Math.round(width / 2)),
 } satisfies Record<string, (image: Sharp, size: Size) => Sharp>;
 
-type RetakeName = keyof typeof RETAKES;
+export type RetakeName = keyof typeof RETAKES;
 
 export const RETAKE_NAMES = Object.keys(RETAKES) as RetakeName[];
 
