@@ -32,6 +32,8 @@ export class ImagingService implements OnApplicationShutdown {
     minThreads: 0,
     maxThreads: MAX_CONCURRENT_DECODES,
     idleTimeout: MINUTE_MS,
+    // Lets other requests go first. Only Linux sets the priority of a thread, not of the process.
+    niceIncrement: process.platform === 'linux' ? 5 : 0,
   });
 
   async onApplicationShutdown(): Promise<void> {
