@@ -48,18 +48,18 @@ export function readBrightness(luma: Uint8Array, fraction: Point): number {
   const x = clamp(fraction.x * GRID_WIDTH - 0.5, 0, GRID_WIDTH - 1);
   const y = clamp(fraction.y * GRID_HEIGHT - 0.5, 0, GRID_HEIGHT - 1);
   const readRow = (row: number): number =>
-    interpolate(
+    interpolateLinearly(
       luma[row * GRID_WIDTH + Math.floor(x)],
       luma[row * GRID_WIDTH + Math.ceil(x)],
       x % 1,
     );
-  return interpolate(readRow(Math.floor(y)), readRow(Math.ceil(y)), y % 1);
+  return interpolateLinearly(readRow(Math.floor(y)), readRow(Math.ceil(y)), y % 1);
 }
 
 export function getCellIndex({ x, y }: Point): number {
   return Math.floor(y * ROW_COUNT) * COLUMN_COUNT + Math.floor(x * COLUMN_COUNT);
 }
 
-function interpolate(start: number, end: number, amount: number): number {
+function interpolateLinearly(start: number, end: number, amount: number): number {
   return start + (end - start) * amount;
 }

@@ -21,21 +21,36 @@ export function limitLongEdge(image: Sharp, maxSizePx: number): Sharp {
   return image.resize(maxSizePx, maxSizePx, { fit: 'inside', withoutEnlargement: true });
 }
 
-export function createThumbnail(image: Buffer): Promise<Buffer> {
-  return limitLongEdge(sharp(image), THUMBNAIL_SIZE_PX)
+function openImage(image: Uint8Array): Sharp {
+  // The default, 'warning', also rejects intact photos from phones that write sloppy markers.
+  return sharp(image, { failOn: 'truncated', autoOrient: true });
+}
+
+export function createThumbnail(image: Uint8Array): Promise<Buffer> {
+  return limitLongEdge(openImage(image), THUMBNAIL_SIZE_PX)
     .jpeg({ quality: THUMBNAIL_QUALITY })
     .toBuffer();
 }
 
 export async function createRenditions(jpeg: Uint8Array): Promise<Renditions> {
-  // The default, 'warning', also rejects intact photos from phones that write sloppy markers.
-  const upright = sharp(jpeg, { failOn: 'truncated', autoOrient: true });
-  const { data: content, info } = await limitLongEdge(upright, FULL_SIZE_PX)
+  const { width, height } = await openImage(jpeg).metadata();
+  const encoding = limitLongEdge(openImage(jpeg), FULL_SIZE_PX)
     .jpeg({ quality: FULL_SIZE_QUALITY })
     .toBuffer({ resolveWithObject: true });
-  const thumbnail = await createThumbnail(content);
-  const brightness = await measureBrightness(thumbnail);
-  return { content, thumbnail, width: info.width, height: info.height, brightness };
+  // A large original is too slow to decode twice. Any other gives both renditions in parallel.
+  const thumbnailSource = Math.max(width, height) > FULL_SIZE_PX ? (await encoding).data : jpeg;
+  const [{ data: content, info }, preview] = await Promise.all([
+    encoding,
+    createPreview(thumbnailSource),
+  ]);
+  return { content, width: info.width, height: info.height, ...preview };
+}
+
+async function createPreview(
+  image: Uint8Array,
+): Promise<Pick<Renditions, 'thumbnail' | 'brightness'>> {
+  const thumbnail = await createThumbnail(image);
+  return { thumbnail, brightness: await measureBrightness(thumbnail) };
 }
 
 async function measureBrightness(image: Buffer): Promise<number> {
