@@ -46,8 +46,9 @@ test.describe('from a photo', () => {
 
   test('a match attaches to an existing plant of that species', async ({ app, api }) => {
     await api.createPlant(zone, { nickname: 'Sungold' });
+    const plantsResponse = app.page.waitForResponse('**/plants');
     await app.pressButton('Identify');
-    await app.page.waitForResponse('**/plants');
+    await (await plantsResponse).finished();
 
     await app.pressButton(/^Tomato, 62%/);
     await app.pressButton('Add to Sungold');

@@ -46,6 +46,10 @@ export class AppDriver {
   async capturePhoto() {
     await this.pressButton('Add photo');
     await this.pressButton('Take a photo');
+    // In a browser, the camera reports that it is ready before it has a frame.
+    await this.page.waitForFunction(
+      () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA,
+    );
     await this.pressButton('Take photo');
     await this.getButton('Identify plant').waitFor();
   }

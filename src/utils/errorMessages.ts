@@ -23,6 +23,7 @@ const MESSAGE_BY_CODE: Record<string, string | undefined> = {
   http_413: TOO_LARGE_MESSAGE,
   unsupported_image_type: "This file isn't a JPEG or HEIC photo.",
   corrupt_image: 'This photo is damaged or incomplete.',
+  capture_failed: "The camera couldn't take the photo. Please try again.",
   file_missing: 'This photo is no longer on your phone.',
   device_storage_full: "Couldn't save the photo. Free up some space on your phone and try again.",
   conversion_failed:

@@ -10,6 +10,13 @@ import { queryKeys } from './queryKeys';
 /** Increase it when a response type changes incompatibly; the server's data is then fetched anew. */
 const CACHE_VERSION = '1';
 const MAX_CHARACTER_COUNT = 4_000_000;
+/** A restored query shows its data without an old error, and is always refetched. */
+const RESTORED_STATE = {
+  status: 'success',
+  error: null,
+  fetchFailureReason: null,
+  isInvalidated: true,
+};
 
 /** Persists server data, so that visited screens open offline however long ago they were visited. */
 export class QueryCacheFile {
@@ -50,7 +57,7 @@ export function serializeNewestQueries(client: PersistedClient): string {
   const queries = client.clientState.queries
     .map((query) => ({
       ...query,
-      state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+      state: { ...query.state, ...RESTORED_STATE },
     }))
     .sort((left, right) => right.state.dataUpdatedAt - left.state.dataUpdatedAt)
     .filter((query) => (characterCount += JSON.stringify(query).length) <= MAX_CHARACTER_COUNT);
