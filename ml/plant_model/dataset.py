@@ -14,7 +14,6 @@ REJECTION_CLASSES = [UNKNOWN_PLANT, NON_PLANT]
 @dataclass(frozen=True)
 class Photo:
     path: Path
-    source: str
     split: str
     scientific_name: str
     class_index: int
@@ -55,7 +54,6 @@ def load_dataset(photo_directory: Path) -> Dataset:
     photos = [
         Photo(
             path=photo_directory / row["path"],
-            source=row["source"],
             split=row["split"],
             scientific_name=row["scientific_name"],
             class_index=class_indices.get(row["scientific_name"], class_indices[UNKNOWN_PLANT]),

@@ -2,12 +2,20 @@
 
 import argparse
 import os
+from collections import Counter, defaultdict
 from concurrent.futures import ThreadPoolExecutor
 from pathlib import Path
 from statistics import mean
 from typing import NamedTuple
 
-from plant_model.dataset import NON_PLANT, Photo, is_within_taxon, load_dataset
+from plant_model.dataset import (
+    MIN_TRAINING_PHOTO_COUNT,
+    NON_PLANT,
+    Dataset,
+    Photo,
+    is_within_taxon,
+    load_dataset,
+)
 from plant_model.images import load_images
 from plant_model.model_files import (
     BUNDLED_MODEL_DIRECTORY,
@@ -16,6 +24,9 @@ from plant_model.model_files import (
     read_model_files,
 )
 from plant_model.onnx_tools import create_session
+
+CONFIDENCE_BINS = [0, 0.2, 0.4, 0.7, 0.9]
+PHOTO_COUNT_BINS = [MIN_TRAINING_PHOTO_COUNT, 15, 50]
 
 
 class Result(NamedTuple):
@@ -46,10 +57,20 @@ def classify_photos(model_directory: Path, photos: list[Photo], thread_count: in
         return list(executor.map(classify_photo, photos))
 
 
-def get_group_name(photo: Photo, plant_classes: list[str]) -> str:
-    if photo.scientific_name == NON_PLANT:
-        return "non-plants"
-    return "garden classes" if photo.scientific_name in plant_classes else "other plants"
+def group_results(results: list[Result], dataset: Dataset) -> dict[str, list[Result]]:
+    photo_counts = Counter(photo.scientific_name for photo in dataset.get_split("train"))
+    groups = defaultdict(list)
+    for result in results:
+        name = result.photo.scientific_name
+        confidence_bin = max(edge for edge in CONFIDENCE_BINS if edge <= result.top_confidence)
+        groups[f"confidence from {confidence_bin:4.0%}"].append(result)
+        if name in dataset.plant_classes:
+            count_bin = max(edge for edge in PHOTO_COUNT_BINS if edge <= photo_counts[name])
+            groups["garden classes"].append(result)
+            groups[f"garden classes from {count_bin:2} photos"].append(result)
+        else:
+            groups["non-plants" if name == NON_PLANT else "other plants"].append(result)
+    return groups
 
 
 def format_row(group_name: str, results: list[Result]) -> str:
@@ -59,7 +80,7 @@ def format_row(group_name: str, results: list[Result]) -> str:
         mean(result.top_confidence >= 0.2 for result in results),
         mean(result.top_confidence >= 0.7 for result in results),
     ]
-    return f"{group_name:<16}{len(results):>8}" + "".join(f"{value:>8.1%}" for value in fractions)
+    return f"{group_name:<30}{len(results):>8}" + "".join(f"{value:>8.1%}" for value in fractions)
 
 
 def main() -> None:
@@ -74,12 +95,9 @@ def main() -> None:
     results = classify_photos(
         arguments.model_directory, dataset.get_split(arguments.split), arguments.threads
     )
-    groups: dict[str, list[Result]] = {}
-    for result in results:
-        groups.setdefault(get_group_name(result.photo, dataset.plant_classes), []).append(result)
-    print(f"{'':<16}  photos   top-1   top-3  >= 20%  >= 70%")
-    for group_name, group_results in sorted(groups.items()):
-        print(format_row(group_name, group_results))
+    print(f"{'':<30}  photos   top-1   top-3  >= 20%  >= 70%")
+    for group_name, group in sorted(group_results(results, dataset).items()):
+        print(format_row(group_name, group))
 
 
 if __name__ == "__main__":

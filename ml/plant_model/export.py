@@ -10,11 +10,11 @@ from torch import Tensor, nn
 from plant_model.aiy_head import AIY_HEAD_PATH
 from plant_model.arguments import RunDirectory, create_parser
 from plant_model.calibration import PRIOR_WEIGHT, Calibration
-from plant_model.dataset import Photo, load_dataset
+from plant_model.dataset import load_dataset
 from plant_model.discoloration import DiscolorationHead
 from plant_model.distillation import Distillation
+from plant_model.ensemble import Ensemble
 from plant_model.fitting import compute_log_prior
-from plant_model.images import load_images
 from plant_model.model_files import (
     BUNDLED_MODEL_DIRECTORY,
     INPUT_NAME,
@@ -23,7 +23,7 @@ from plant_model.model_files import (
     write_model_files,
 )
 from plant_model.network import EMBEDDING_NORM, PlantNetwork
-from plant_model.onnx_conversion import convert_to_onnx
+from plant_model.onnx_conversion import convert_to_onnx, run_on_photos
 from plant_model.onnx_tools import store_weights_as_float16
 from plant_model.teacher import Teacher
 
@@ -32,15 +32,16 @@ class BundledModel(nn.Module):
     """Maps uint8 RGB images (N x INPUT_SIZE x INPUT_SIZE x 3) to `OUTPUT_NAMES`."""
 
     def __init__(
-        self, network: PlantNetwork, discoloration_head: DiscolorationHead, calibration: Calibration
+        self, ensemble: Ensemble, discoloration_head: DiscolorationHead, calibration: Calibration
     ) -> None:
         super().__init__()
-        self.network = network
+        self.ensemble = ensemble
         self.discoloration_head = discoloration_head
         self.calibration = calibration
 
     def forward(self, images: Tensor) -> tuple[Tensor, ...]:
-        class_logits, healthy_logits, stem_map = self.compute_logits(images)
+        pixels = images.float().permute(0, 3, 1, 2) / 128 - 1
+        class_logits, healthy_logits, stem_map = self.ensemble(pixels)
         class_logits, healthy_logits = self.calibration(class_logits, healthy_logits)
         # The last two classes are the unknown plant and the non-plant.
         probabilities = class_logits.softmax(dim=1)
@@ -50,28 +51,6 @@ class BundledModel(nn.Module):
             healthy_logits.sigmoid(),
             self.discoloration_head(stem_map).sigmoid(),
         )
-
-    def compute_logits(self, images: Tensor) -> tuple[Tensor, Tensor, Tensor]:
-        """Average each head's logits over the image and its mirror image."""
-        pixels = images.float().permute(0, 3, 1, 2) / 128 - 1
-        stem_map = self.network.stem(pixels)
-        first = self.network(stem_map)
-        second = self.network(self.network.stem(pixels.flip(3)))
-        return (
-            (first.class_logits + second.class_logits) / 2,
-            (first.healthy_logits + second.healthy_logits) / 2,
-            stem_map,
-        )
-
-
-def calibrate_model(model: BundledModel, photos: list[Photo], thread_count: int) -> None:
-    def compute_photo_logits(photo: Photo) -> tuple[Tensor, Tensor]:
-        with torch.no_grad():
-            return model.compute_logits(torch.from_numpy(load_images([photo], INPUT_SIZE)))[:2]
-
-    with ThreadPoolExecutor(thread_count) as executor:
-        class_logits, healthy_logits = zip(*executor.map(compute_photo_logits, photos), strict=True)
-    model.calibration.fit_parameters(torch.cat(class_logits), torch.cat(healthy_logits), photos)
 
 
 def write_aiy_head(teacher: Teacher, log_prior: Tensor) -> None:
@@ -93,11 +72,19 @@ def main() -> None:
         PlantNetwork(dataset.class_count), Teacher(arguments.aiy_model, dataset), log_prior
     )
     trained.load_state_dict(torch.load(run_directory.checkpoint_path)["model"])
+    ensemble = Ensemble(trained.network)
+    calibration = Calibration(log_prior)
+    validation_photos = dataset.get_split("val")
+    with ThreadPoolExecutor(arguments.threads) as executor:
+        ensemble.fit_class_heads(dataset.get_split("train"), executor)
+        class_logits, healthy_logits, _ = run_on_photos(
+            ensemble, validation_photos, INPUT_SIZE, executor
+        )
+    calibration.fit_parameters(class_logits, healthy_logits, validation_photos)
+
     discoloration_head = DiscolorationHead()
     discoloration_head.load_state_dict(torch.load(run_directory.discoloration_head_path))
-    model = BundledModel(trained.network, discoloration_head, Calibration(log_prior)).eval()
-    calibrate_model(model, dataset.get_split("val"), arguments.threads)
-
+    model = BundledModel(ensemble, discoloration_head, calibration)
     example_image = torch.zeros(1, INPUT_SIZE, INPUT_SIZE, 3, dtype=torch.uint8)
     onnx_model = convert_to_onnx(model, {INPUT_NAME: example_image}, OUTPUT_NAMES)
     store_weights_as_float16(onnx_model)

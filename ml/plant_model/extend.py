@@ -15,10 +15,10 @@ from plant_model.onnx_tools import FUNCTION_DOMAIN, create_model
 COMBINATION_GRAPH_PATH = Path(__file__).with_name("extend.onnxtxt")
 
 # Weights of the two models' logits for the garden classes.
-BUNDLED_WEIGHT = 0.5
-AIY_HEAD_WEIGHT = 0.6
+BUNDLED_WEIGHT = 0.6
+AIY_HEAD_WEIGHT = 0.5
 # Multiplies AIY's odds for a species outside the garden classes.
-NEW_SPECIES_WEIGHT = 1.0
+NEW_SPECIES_WEIGHT = 0.5
 
 
 def build_extended_model(tflite_path: Path) -> tuple[onnx.ModelProto, list[str]]:

@@ -73,6 +73,29 @@ class PlantNetwork(nn.Module):
         )
 
 
+class ImageNetBranch(nn.Module):
+    """The backbone's unchanged layers after `PlantNetwork.stem`, with a class head of their own.
+
+    Its errors differ from the distilled network's, so the two are more accurate together.
+    """
+
+    def __init__(self, class_count: int) -> None:
+        super().__init__()
+        backbone = _load_backbone()
+        self.feature_layers = nn.Sequential(
+            *backbone["_blocks"][FIRST_STRIDE_16_BLOCK:],
+            backbone["_conv_head"],
+            backbone["_bn1"],
+            nn.ReLU6(),
+            nn.AdaptiveAvgPool2d(1),
+            nn.Flatten(),
+        )
+        self.class_head = nn.Linear(FEATURE_COUNT, class_count)
+
+    def forward(self, stem_map: Tensor) -> Tensor:
+        return self.class_head(embed_features(self.feature_layers(stem_map)))
+
+
 def _load_backbone() -> dict[str, nn.Module]:
     # Any multiple of 32 as `image_size` gives the padding that all such input sizes need.
     backbone = EfficientNet.from_name(

@@ -18,14 +18,10 @@ from plant_model.aiy_head import (
     build_membership_matrix,
 )
 from plant_model.dataset import Dataset, Photo
-from plant_model.fitting import compute_log_prior, get_class_indices, minimize_loss
+from plant_model.fitting import fit_linear_head
 from plant_model.images import load_images, normalize_images
 from plant_model.network import FEATURE_COUNT, embed_features
 from plant_model.onnx_tools import create_session
-
-WEIGHT_PENALTY = 7e-4
-WHITENING_SHRINKAGE = 3
-WHITENED_NORM = 10
 
 
 class TeacherOutputs(NamedTuple):
@@ -67,27 +63,7 @@ class Teacher(nn.Module):
         return torch.cat(list(executor.map(extract_photo_features, photos)))
 
     def fit_class_head(self, features: Tensor, photos: list[Photo]) -> None:
-        """Fit a logistic regression on whitened embeddings, then fold the whitening into it."""
-        embeddings = embed_features(features)
-        mean = embeddings.mean(dim=0)
-        eigenvalues, eigenvectors = torch.linalg.eigh(embeddings.T.cov())
-        whitening = eigenvectors / (eigenvalues + WHITENING_SHRINKAGE * eigenvalues.mean()).sqrt()
-        whitening *= WHITENED_NORM / ((embeddings - mean) @ whitening).norm(dim=1).mean()
-        inputs = (embeddings - mean) @ whitening
-        evidence = self._compute_evidence(features)
-
-        weight = torch.zeros_like(self.class_head.weight, requires_grad=True)
-        bias = (-evidence.mean(dim=0)).requires_grad_()
-        class_indices, log_prior = get_class_indices(photos), compute_log_prior(photos)
-
-        def compute_loss() -> Tensor:
-            logits = functional.linear(inputs, weight, bias) + evidence + log_prior
-            penalty = WEIGHT_PENALTY * weight.square().sum()
-            return functional.cross_entropy(logits, class_indices) + penalty
-
-        minimize_loss(compute_loss, [weight, bias])
-        self.class_head.weight.copy_(weight.detach() @ whitening.T)
-        self.class_head.bias.copy_(bias.detach() - self.class_head.weight @ mean)
+        fit_linear_head(self.class_head, features, photos, self._compute_evidence(features))
 
     def _compute_evidence(self, features: Tensor) -> Tensor:
         probabilities = (self.compute_species_logits(features) / EVIDENCE_TEMPERATURE).softmax(

@@ -1,10 +1,12 @@
 """Train the plant network. Run the command again to resume from its checkpoint."""
 
 import logging
+import math
 import random
 from concurrent.futures import Executor, ThreadPoolExecutor
 from pathlib import Path
 
+import numpy as np
 import torch
 from torch import Tensor
 from torch.optim import Adam, Optimizer
@@ -20,7 +22,6 @@ from plant_model.network import PlantNetwork
 from plant_model.teacher import Teacher
 
 SEED = 0
-EPOCH_COUNT = 12
 BATCH_SIZE = 64
 # Each thread computes one micro-batch's gradient, so threads synchronise only once a step.
 MICRO_BATCH_SIZE = 16
@@ -28,8 +29,9 @@ INITIALIZATION_PHOTO_COUNT = 512
 POINTWISE_LEARNING_RATE = 0.008
 CLASS_HEAD_LEARNING_RATE = 5e-4
 DEFAULT_LEARNING_RATE = 3e-3
-WARMUP_STEP_COUNT = 15
-DECAY_FRACTION = 0.6
+# Step -> factor of the learning rates, interpolated linearly.
+LEARNING_RATE_SCHEDULE = {0: 1 / 15, 14: 1, 440: 1, 530: 0.5, 700: 0.5, 808: 0.35, 940: 0}
+STEP_COUNT = max(LEARNING_RATE_SCHEDULE)
 CHECKPOINT_INTERVAL = 20
 
 logger = logging.getLogger(__name__)
@@ -37,7 +39,13 @@ logger = logging.getLogger(__name__)
 
 def shuffle_epochs(photos: list[Photo]) -> list[Photo]:
     generator = random.Random(SEED)
-    return [photo for _ in range(EPOCH_COUNT) for photo in generator.sample(photos, len(photos))]
+    epoch_count = math.ceil(STEP_COUNT * BATCH_SIZE / len(photos))
+    return [photo for _ in range(epoch_count) for photo in generator.sample(photos, len(photos))]
+
+
+def get_learning_rate_factor(step: int) -> float:
+    steps, factors = zip(*LEARNING_RATE_SCHEDULE.items(), strict=True)
+    return float(np.interp(step, steps, factors))
 
 
 def create_optimizers(model: Distillation) -> list[Optimizer]:
@@ -83,11 +91,6 @@ def train_network(
     model: Distillation, photos: list[Photo], checkpoint_path: Path, executor: Executor
 ) -> None:
     sequence = shuffle_epochs(photos)
-    step_count = len(sequence) // BATCH_SIZE
-
-    def get_learning_rate_factor(step: int) -> float:
-        return min((step + 1) / WARMUP_STEP_COUNT, 1, (1 - step / step_count) / DECAY_FRACTION)
-
     optimizers = create_optimizers(model)
     schedulers = [LambdaLR(optimizer, get_learning_rate_factor) for optimizer in optimizers]
     updaters: list[Optimizer | LambdaLR] = [*optimizers, *schedulers]
@@ -100,16 +103,16 @@ def train_network(
         model.initialize_new_layers(sequence[:INITIALIZATION_PHOTO_COUNT])
 
     loss_history = []
-    for step in range(schedulers[0].last_epoch, step_count):
+    for step in range(schedulers[0].last_epoch, STEP_COUNT):
         loss_history.append(compute_gradients(model, sequence, step, executor))
         for updater in updaters:
             updater.step()
-        if (step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == step_count:
+        if (step + 1) % CHECKPOINT_INTERVAL == 0 or step + 1 == STEP_COUNT:
             states = [updater.state_dict() for updater in updaters]
             temporary_path = checkpoint_path.with_suffix(".tmp")
             torch.save({"model": model.state_dict(), "updaters": states}, temporary_path)
             temporary_path.replace(checkpoint_path)
-            logger.info("step %d/%d: %s", step + 1, step_count, format_losses(loss_history))
+            logger.info("step %d/%d: %s", step + 1, STEP_COUNT, format_losses(loss_history))
             loss_history.clear()
 
 
