@@ -1,7 +1,7 @@
 import type { INestApplication } from '@nestjs/common';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { setTimeout } from 'node:timers/promises';
-import { getLocalDate } from '../../src/care-tasks/calendar-dates.js';
+import { getLocalDate } from '../../src/clock/calendar-dates.js';
 import { CapturesService } from '../../src/camera/capture/captures.service.js';
 import { CameraLinksRepository } from '../../src/camera/links/camera-links.repository.js';
 import { Clock } from '../../src/clock/clock.js';

@@ -9,7 +9,7 @@ import { Clock } from '../clock/clock.js';
 import type { Executor } from '../database/database.js';
 import { HeatmapsService } from '../heatmaps/heatmaps.service.js';
 import { WeatherService } from '../weather/weather.service.js';
-import { addDays, getLocalDate } from './calendar-dates.js';
+import { addDays, getLocalDate } from '../clock/calendar-dates.js';
 import { buildCareContext, type CareContext } from './care-context.js';
 import { CareContextRepository, type PlantRecord } from './care-context.repository.js';
 

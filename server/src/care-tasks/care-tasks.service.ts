@@ -5,7 +5,7 @@ import type { CareTask } from '../database/schema/care-tasks.js';
 import type { User } from '../database/schema/users.js';
 import { NotFoundError } from '../http/api-error.js';
 import { toPage } from '../http/pagination.js';
-import { getLocalDate } from './calendar-dates.js';
+import { getLocalDate } from '../clock/calendar-dates.js';
 import { CareRefreshService } from './care-refresh.service.js';
 import { toCareTaskDto } from './care-task-responses.js';
 import type {

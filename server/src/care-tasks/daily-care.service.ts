@@ -9,7 +9,7 @@ import {
 } from '../jobs/definitions/care.jobs.js';
 import { JobQueue } from '../jobs/job-queue.js';
 import { JobRegistry } from '../jobs/job-registry.js';
-import { getLocalDate } from './calendar-dates.js';
+import { getLocalDate } from '../clock/calendar-dates.js';
 import { CareRefreshService } from './care-refresh.service.js';
 import {
   DailyCareRepository,

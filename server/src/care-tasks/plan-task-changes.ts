@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import type { CareTask, careTasks, CareTopic } from '../database/schema/care-tasks.js';
 import type { Suggestion } from './advice/suggest-tasks.js';
-import { addDays, getLocalDate } from './calendar-dates.js';
+import { addDays, getLocalDate } from '../clock/calendar-dates.js';
 import type { CareContext } from './care-context.js';
 
 export type TaskValues = typeof careTasks.$inferInsert;

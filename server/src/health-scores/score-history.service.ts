@@ -1,6 +1,6 @@
 import { HttpStatus, Injectable, type OnModuleInit } from '@nestjs/common';
 import { isEqual } from 'es-toolkit';
-import { addDays } from '../care-tasks/calendar-dates.js';
+import { addDays } from '../clock/calendar-dates.js';
 import { CareRefreshService } from '../care-tasks/care-refresh.service.js';
 import { Clock } from '../clock/clock.js';
 import { Database, type Executor } from '../database/database.js';

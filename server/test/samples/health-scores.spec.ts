@@ -3,7 +3,7 @@ import { median, memoize } from 'es-toolkit';
 import { readdir, readFile } from 'node:fs/promises';
 import pLimit from 'p-limit';
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../../src/care-tasks/calendar-dates.js';
+import { addDays } from '../../src/clock/calendar-dates.js';
 import { computeHealthScore } from '../../src/health-scores/health-score-formula.js';
 import { ImageAnalyser } from '../../src/health-scores/image-analyser.js';
 import type { Box } from '../../src/http/field-schemas.js';

@@ -2,6 +2,16 @@ import { parse } from 'csv-parse/sync';
 import { readFile } from 'node:fs/promises';
 import { getSamplePath } from './sample-data.js';
 
+export const ORNAMENTAL_CATEGORIES = [
+  'flower',
+  'bulb',
+  'foliage',
+  'climber',
+  'shrub',
+  'succulent',
+  'houseplant',
+];
+
 /** A row of the sample photos' manifest. */
 export interface PlantPhotoRow {
   path: string;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { getLocalDate } from '../../care-tasks/calendar-dates.js';
+import { getLocalDate } from '../../clock/calendar-dates.js';
 import {
   getImageRange,
   planFirstAttempt,

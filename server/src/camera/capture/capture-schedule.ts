@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { addDays, getLocalDate } from '../../care-tasks/calendar-dates.js';
+import { addDays, getLocalDate } from '../../clock/calendar-dates.js';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../clock/durations.js';
 import type { TimeRange } from '../ring/ring-client.js';
 

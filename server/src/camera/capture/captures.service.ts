@@ -1,6 +1,6 @@
 import { Injectable, Logger } from '@nestjs/common';
 import pLimit from 'p-limit';
-import { getLocalDate } from '../../care-tasks/calendar-dates.js';
+import { getLocalDate } from '../../clock/calendar-dates.js';
 import { Clock } from '../../clock/clock.js';
 import { addMilliseconds } from '../../clock/durations.js';
 import { Database, type Executor } from '../../database/database.js';

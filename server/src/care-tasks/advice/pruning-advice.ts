@@ -1,7 +1,7 @@
 import { capitalize } from 'es-toolkit';
 import { detectFrost } from '../../alerts/weather-alert-rules.js';
 import type { Season } from '../../heatmaps/season.js';
-import { countDaysToLateSeason } from '../calendar-dates.js';
+import { countDaysToLateSeason } from '../../clock/calendar-dates.js';
 import type { CareContext, PlantCategory } from '../care-context.js';
 import { isGrowingWeather, ONCE_A_YEAR_INTERVAL_DAYS, type Advice } from './advice.js';
 

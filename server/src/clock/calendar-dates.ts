@@ -1,5 +1,5 @@
 import { DateTime } from 'luxon';
-import { addMilliseconds, DAY_MS } from '../clock/durations.js';
+import { addMilliseconds, DAY_MS } from './durations.js';
 
 // Dates are YYYY-MM-DD strings, which sort and compare in calendar order.
 
