@@ -9,6 +9,7 @@ import { PlantClassifier, type Classification } from '../../src/plant-model/plan
 import { SpeciesService } from '../../src/species/species.service.js';
 import { uploadAndIdentify } from '../support/identify-photo.js';
 import {
+  ORNAMENTAL_CATEGORIES,
   readPlantPhoto,
   readPlantPhotoManifest,
   type PlantPhotoRow,
@@ -18,15 +19,6 @@ import { useTestServer } from '../support/use-test-server.js';
 
 /** The extended model lists the same classes first. */
 const GARDEN_CLASS_COUNT = 211;
-const ORNAMENTAL_CATEGORIES = [
-  'flower',
-  'bulb',
-  'foliage',
-  'climber',
-  'shrub',
-  'succulent',
-  'houseplant',
-];
 
 type Result = PlantPhotoRow & Classification;
 
