@@ -12,7 +12,7 @@ test('check 5: the bundled model identifies a tomato, which becomes a plant', as
   await api.createZone();
   await app.signInToZone();
   await app.importFiles(
-    getSamplePath('plant-photos', 'tomato_ripeness/solanum_lycopersicum/156ca6c6c8b3.jpg'),
+    getSamplePath('plant-photos', 'tomato_ripeness/solanum_lycopersicum/a1ddc08fc94d.jpg'),
   );
   await app.getPhotoCells().click();
   await app.pressButton('Identify plant');

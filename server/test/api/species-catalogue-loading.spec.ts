@@ -32,17 +32,15 @@ describe('two replicas that start together on an older catalogue', () => {
     const { database } = server;
     await database.update(speciesCatalogueVersion).set({ version: 'previous' });
     await database.update(species).set({ frostHardy: false }).where(eq(species.id, 'rosa'));
-    await database
-      .insert(species)
-      .values({
-        id: 'xyzzy',
-        rank: 'genus',
-        scientificName: 'Xyzzy',
-        displayName: 'Xyzzy',
-        family: 'Rosaceae',
-        commonNames: [],
-        synonyms: [],
-      });
+    await database.insert(species).values({
+      id: 'xyzzy',
+      rank: 'genus',
+      scientificName: 'Xyzzy',
+      displayName: 'Xyzzy',
+      family: 'Rosaceae',
+      commonNames: [],
+      synonyms: [],
+    });
     await database
       .insert(speciesNames)
       .values({ speciesId: 'xyzzy', name: 'xyzzy', isScientific: true, weight: 0 });

@@ -21,6 +21,7 @@ import {
   readPlantPhoto,
   readPlantPhotoManifest,
   type PlantPhotoRow,
+  ORNAMENTAL_CATEGORIES,
 } from '../support/plant-photos.js';
 import { runDueJobs } from '../support/run-jobs.js';
 import { getSamplePath } from '../support/sample-data.js';
@@ -34,15 +35,6 @@ import {
 import { useTestServer } from '../support/use-test-server.js';
 
 const BROWN_PHOTOS_URL = new URL('../../../ml/plant_model/brown_photos.csv', import.meta.url);
-const ORNAMENTAL_CATEGORIES = [
-  'flower',
-  'bulb',
-  'foliage',
-  'climber',
-  'shrub',
-  'succulent',
-  'houseplant',
-];
 const LAWN = { speciesId: 'lolium-perenne', box: { x: 0.45, y: 0.46, width: 0.35, height: 0.32 } };
 
 const server = useTestServer();
