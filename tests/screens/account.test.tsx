@@ -44,6 +44,27 @@ it('does not send a code to a malformed address', async () => {
   expect(listSentBodies('post', '/auth/codes')).toEqual([]);
 });
 
+it("reports the phone's time zone when it differs from the account's", async () => {
+  mockApi.onGet('/me').reply(200, { ...USER, timeZone: 'Pacific/Chatham' });
+  mockApi.onPatch('/me').reply(200, USER);
+
+  renderApp();
+
+  await waitFor(() =>
+    expect(listSentBodies('patch', '/me')).toEqual([{ timeZone: USER.timeZone }]),
+  );
+});
+
+it("shows the account when the server refuses the phone's time zone", async () => {
+  mockApi.onGet('/me').reply(200, { ...USER, timeZone: 'Pacific/Chatham' });
+  mockApi.onPatch('/me').reply(400, { code: 'validation_failed' });
+  renderApp();
+
+  await openTab('Settings');
+
+  expect(await screen.findByText('gardener@example.com')).toBeOnTheScreen();
+});
+
 it('returns to Sign-in after a 401', async () => {
   mockApi.onGet('/zones').reply(401, { code: 'invalid_session' });
 

@@ -14,7 +14,9 @@ export function useCurrentUser(): UseQueryResult<User> {
     queryFn: async () => {
       const user = await getCurrentUser(http);
       const timeZone = getTimeZone();
-      return user.timeZone === timeZone ? user : updateCurrentUser(http, { timeZone });
+      if (user.timeZone === timeZone) return user;
+      // The server may not know the phone's name for its zone, which must not hide the account.
+      return updateCurrentUser(http, { timeZone }).catch(() => user);
     },
   });
 }

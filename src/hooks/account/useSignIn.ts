@@ -5,7 +5,6 @@ import { createSession, requestSignInCode } from '@/service/api/auth.service';
 import { HttpClient } from '@/service/api/HttpClient';
 import { getErrorCode } from '@/service/AppError';
 import type { SessionRequest } from '@/types/api.generated';
-import { getTimeZone } from '@/utils/dates';
 
 export interface SignInFlow {
   step: 'start' | 'email' | 'code';
@@ -37,8 +36,8 @@ export function useSignIn(): SignInFlow {
       .finally(() => setIsPending(false));
   }
 
-  async function signIn(credentials?: SessionRequest): Promise<void> {
-    const { token, user } = await createSession(http, { ...credentials, timeZone: getTimeZone() });
+  async function signIn(credentials: SessionRequest = {}): Promise<void> {
+    const { token, user } = await createSession(http, credentials);
     await startSession({ token, userId: user.id });
   }
 
