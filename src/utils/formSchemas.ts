@@ -68,7 +68,6 @@ export const plantFormSchema = z.object({
 });
 
 export type PlantFormInput = z.input<typeof plantFormSchema>;
-export type PlantFormOutput = z.output<typeof plantFormSchema>;
 
 export const emailFormSchema = z.object({
   email: z.string().trim().pipe(z.email('Enter an email address, such as name@example.com.')),

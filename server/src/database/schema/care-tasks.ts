@@ -83,5 +83,4 @@ export const dailyCareRuns = pgTable('daily_care_runs', {
 
 export type CareTask = typeof careTasks.$inferSelect;
 export type CareTaskKind = CareTask['kind'];
-export type CareTaskState = CareTask['state'];
 export type CareTopic = CareTask['topic'];
