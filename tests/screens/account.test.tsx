@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { listSentBodies, mockApi } from '../support/mockApi';
 import { USER } from '../support/records';
 import { createServices, enterText, openTab, pressControls, renderApp } from '../support/renderApp';
