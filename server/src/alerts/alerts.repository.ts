@@ -8,7 +8,7 @@ import {
   type AlertReason,
   type AlertState,
 } from '../database/schema/alerts.js';
-import { plants } from '../database/schema/plants.js';
+import { plantNameColumn, plants } from '../database/schema/plants.js';
 import { users } from '../database/schema/users.js';
 import { zones } from '../database/schema/zones.js';
 import type { AlertQuery } from './alerts.dto.js';
@@ -22,8 +22,6 @@ export interface AlertDetails extends Alert {
 }
 
 export type ClaimedAlert = Pick<Alert, 'id' | 'plantId' | 'reason'>;
-
-export const plantNameColumn = sql<string>`coalesce(${plants.nickname}, ${plants.commonName})`;
 
 function matchOpenAlerts(userId: string): SQL | undefined {
   return and(eq(alerts.userId, userId), eq(alerts.state, 'open'));

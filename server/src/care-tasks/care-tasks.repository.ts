@@ -11,11 +11,10 @@ import {
   sql,
   type SQL,
 } from 'drizzle-orm';
-import { plantNameColumn } from '../alerts/alerts.repository.js';
 import { Database, type Executor } from '../database/database.js';
 import { buildKeysetClauses, type KeysetClauses } from '../database/keyset.js';
 import { careTasks, type CareTask } from '../database/schema/care-tasks.js';
-import { plants } from '../database/schema/plants.js';
+import { plantNameColumn, plants } from '../database/schema/plants.js';
 import { zones } from '../database/schema/zones.js';
 import type { CareSummary, CareTaskQuery } from './care-tasks.dto.js';
 import type { TaskValues, TopicCompletion } from './plan-task-changes.js';

@@ -5,7 +5,7 @@ import { Database, type Executor } from '../database/database.js';
 import { photoAlignments, photoAlignmentSelection } from '../database/schema/alignments.js';
 import { heatmaps, type Heatmap } from '../database/schema/heatmaps.js';
 import { photos } from '../database/schema/photos.js';
-import { plantPhotos, plants } from '../database/schema/plants.js';
+import { effectiveNeeds, plantNameColumn, plantPhotos, plants } from '../database/schema/plants.js';
 import { species } from '../database/schema/species.js';
 import { zones, type Zone } from '../database/schema/zones.js';
 import type { LightCategory } from './light-category.js';
@@ -83,8 +83,8 @@ export class PlantPositionsRepository {
     return executor
       .select({
         id: plants.id,
-        name: sql<string>`coalesce(${plants.nickname}, ${plants.commonName})`,
-        lightNeed: sql<LightCategory | null>`coalesce(${plants.lightNeed}, ${species.lightNeed})`,
+        name: plantNameColumn,
+        lightNeed: effectiveNeeds.lightNeed,
         lightOverride: plants.lightNeed,
         toleratedLight: species.toleratedLight,
         latitude: zones.lat,

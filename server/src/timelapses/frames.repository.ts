@@ -3,7 +3,7 @@ import { and, eq } from 'drizzle-orm';
 import type { Box } from '../alignment/similarity-transform.js';
 import { Database } from '../database/database.js';
 import { photos } from '../database/schema/photos.js';
-import { plantPhotos } from '../database/schema/plants.js';
+import { plantPhotoBox, plantPhotos } from '../database/schema/plants.js';
 
 export interface FramePhoto {
   photoId: string;
@@ -36,9 +36,8 @@ export class FramesRepository {
   }
 
   listPlantPhotos(userId: string, plantId: string): Promise<FramePhoto[]> {
-    const { boxX, boxY, boxW, boxH } = plantPhotos;
     return this.database
-      .select({ ...FRAME_COLUMNS, box: { x: boxX, y: boxY, width: boxW, height: boxH } })
+      .select({ ...FRAME_COLUMNS, box: plantPhotoBox })
       .from(plantPhotos)
       .innerJoin(photos, eq(photos.id, plantPhotos.photoId))
       .where(and(eq(photos.userId, userId), eq(plantPhotos.plantId, plantId)))

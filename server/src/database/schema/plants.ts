@@ -88,6 +88,9 @@ export const plantPhotoBox = {
   height: plantPhotos.boxH,
 };
 
+/** Selects the nickname, else the common name. */
+export const plantNameColumn = sql<string>`coalesce(${plants.nickname}, ${plants.commonName})`;
+
 /** Selects the user's override, else the species' trait. The query left-joins `species`. */
 export const effectiveNeeds = {
   lightNeed: sql<Plant['lightNeed']>`coalesce(${plants.lightNeed}, ${species.lightNeed})`,
