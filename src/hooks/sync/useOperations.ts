@@ -29,6 +29,9 @@ export function useIsWaitingForConnection(): boolean {
   return !isOnline || isRetrying;
 }
 
-export function useUnsentPhotoCount(): number {
-  return useOperationsOfKind('uploadPhoto').filter(({ state }) => state !== 'done').length;
+/** Counts one zone's photos, or the whole garden's. */
+export function useUnsentPhotoCount(zoneId?: string): number {
+  return useOperationsOfKind('uploadPhoto').filter(
+    ({ request, state }) => state !== 'done' && (zoneId === undefined || request.zoneId === zoneId),
+  ).length;
 }

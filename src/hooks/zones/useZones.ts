@@ -5,7 +5,7 @@ import { useAccount } from '@/contexts/AccountContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useConfirmedDeletion } from '@/hooks/common/useConfirmedDeletion';
 import { useServerMutation, type Mutation } from '@/hooks/common/useServerMutation';
-import { useOperationsOfKind } from '@/hooks/sync/useOperations';
+import { useUnsentPhotoCount } from '@/hooks/sync/useOperations';
 import { queryKeys } from '@/service/account/queryKeys';
 import {
   createZone,
@@ -51,9 +51,7 @@ export function useSetCover(zoneId: string): Mutation<string, Zone> {
 
 export function useDeleteZone(zone: Zone, onDeleted: () => void): Mutation {
   const { http, sync } = useAccount();
-  const unsentCount = useOperationsOfKind('uploadPhoto').filter(
-    ({ request, state }) => request.zoneId === zone.id && state !== 'done',
-  ).length;
+  const unsentCount = useUnsentPhotoCount(zone.id);
   return useConfirmedDeletion({
     getConfirmation: async () => ({
       title: `Delete ${zone.name}?`,

@@ -19,7 +19,7 @@ export class QueueProcessor {
   private isProcessing = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
   private retryCount = 0;
-  private readonly serverErrorCountBySequence = new Map<number, number>();
+  private lastFailure: { sequence: number; serverErrorCount: number } | undefined;
 
   constructor(
     private readonly queue: OperationQueue,
@@ -79,11 +79,14 @@ export class QueueProcessor {
 
   private shouldRetry(sequence: number, error: unknown): boolean {
     const status = getErrorStatus(error);
-    const serverErrorCount =
-      status === 500 ? (this.serverErrorCountBySequence.get(sequence) ?? 0) + 1 : 0;
-    this.serverErrorCountBySequence.clear();
-    if (serverErrorCount >= MAX_CONSECUTIVE_SERVER_ERRORS) return false;
-    this.serverErrorCountBySequence.set(sequence, serverErrorCount);
+    const previousCount =
+      this.lastFailure?.sequence === sequence ? this.lastFailure.serverErrorCount : 0;
+    const serverErrorCount = status === 500 ? previousCount + 1 : 0;
+    if (serverErrorCount >= MAX_CONSECUTIVE_SERVER_ERRORS) {
+      this.lastFailure = undefined;
+      return false;
+    }
+    this.lastFailure = { sequence, serverErrorCount };
     // After a 401 the operation waits for this user's next sign-in.
     return status === 401 || isTransientError(error);
   }
